@@ -68,6 +68,7 @@ export interface QuranPart {
   first: VersePosition;
   last: VersePosition;
   firstPage: number;
+  /** As printed. Part 30 ends on 604, one past the last entry of `pages`. */
   lastPage: number;
 }
 
@@ -137,8 +138,7 @@ export interface Dua {
 
 /** `ref` is a dua id for `zikir`, and `2:201` or `2:285-286` for `read`. */
 export type ReflectionAct =
-  | { type: 'zikir'; ref: string; count: number }
-  | { type: 'read'; ref: string };
+  { type: 'zikir'; ref: string; count: number } | { type: 'read'; ref: string };
 
 export interface Reflection {
   id: string;
@@ -200,11 +200,14 @@ export interface Packs {
   cities: CitiesPack;
 }
 
-/** `sha256` and `sizeBytes` describe the uncompressed file. */
-export interface ManifestEntry {
-  name: string;
+export interface PackRevision {
   version: number;
   sha256: string;
+}
+
+/** `sha256` and `sizeBytes` describe the uncompressed file. */
+export interface ManifestEntry extends PackRevision {
+  name: string;
   sizeBytes: number;
 }
 

@@ -1,0 +1,64 @@
+import type { Localized, Surah, Verse, VerseRange, VerseRangeText } from '@/lib/content/types';
+import { formatVerseReference, parseVerseReference } from '@/lib/content/verseReference';
+
+export interface QuranTexts {
+  surahs: Surah[];
+  verses: Verse[];
+  translations: Record<keyof Localized, VerseRangeText[]>;
+}
+
+export interface Passage {
+  range: VerseRange;
+  arabic: string;
+  translation: Localized;
+  citation: Localized;
+}
+
+/** Returns the surah of `range`, and throws if any verse of `range` does not exist. */
+export function getSurahOfRange(surahs: Surah[], range: VerseRange): Surah {
+  const surah = surahs[range.surah - 1];
+  if (!surah || range.from < 1 || range.to < range.from || range.to > surah.verseCount) {
+    throw new Error(`${formatVerseReference(range)} does not exist in the Qur'an`);
+  }
+  return surah;
+}
+
+function joinTranslation(translation: VerseRangeText[], range: VerseRange): string {
+  return (
+    translation
+      .filter(
+        ({ surah, from, to }) => surah === range.surah && from <= range.to && to >= range.from,
+      )
+      .map(({ text }) => text)
+      // The source has no punctuation at the end of a verse, so a line break separates verses.
+      .join('\n')
+  );
+}
+
+export function resolvePassage(quran: QuranTexts, reference: string): Passage {
+  const range = parseVerseReference(reference);
+  const { firstVerseIndex, name } = getSurahOfRange(quran.surahs, range);
+  const verses = quran.verses.slice(firstVerseIndex + range.from - 1, firstVerseIndex + range.to);
+  const numbers = formatVerseReference(range);
+  return {
+    range,
+    arabic: verses.map(({ text }) => text).join(' '),
+    translation: {
+      tr: joinTranslation(quran.translations.tr, range),
+      en: joinTranslation(quran.translations.en, range),
+    },
+    citation: { tr: `${name.tr} sûresi, ${numbers}`, en: `Surah ${name.en}, ${numbers}` },
+  };
+}
+
+/** Words `first` to `last`, from 1 and inclusive. Pause marks between them stay, uncounted. */
+export function sliceWords(arabic: string, [first, last]: [number, number]): string {
+  const tokens = arabic.split(' ');
+  const wordIndexes = tokens.flatMap((token, index) => (/\p{Lo}/u.test(token) ? [index] : []));
+  const firstIndex = wordIndexes[first - 1];
+  const lastIndex = wordIndexes[last - 1];
+  if (firstIndex === undefined || lastIndex === undefined || last < first) {
+    throw new Error(`words [${first}, ${last}] is not a range within 1-${wordIndexes.length}`);
+  }
+  return tokens.slice(firstIndex, lastIndex + 1).join(' ');
+}

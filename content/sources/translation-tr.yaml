@@ -1,0 +1,9 @@
+credit:
+  tr: 'Diyanet İşleri Başkanlığı meali (tanzil.net)'
+  en: 'Translation by the Turkish Presidency of Religious Affairs, Diyanet (tanzil.net)'
+licence:
+  tr: 'Yalnızca ticari olmayan kullanım içindir (tanzil.net).'
+  en: 'For non-commercial use only (tanzil.net).'
+preparation:
+  tr: 'Mealin ifadeleri değiştirilmedi.'
+  en: 'The wording of the translation is unaltered.'
