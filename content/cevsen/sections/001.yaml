@@ -1,6 +1,6 @@
 opening:
   arabic: اللَّهُمَّ إِنِّي أَسْأَلُكَ بِأَسْمَائِكَ
-  transliteration: Allâhümme innî es'elüke biesmâik
+  transliteration: Allâhümme innî es'elüke biesmâike
   tr: Allah'ım, isimlerinle Senden diliyorum
   en: O Allah, I ask You by Your names
 invocations:

@@ -1,6 +1,6 @@
 opening:
   arabic: وَأَسْأَلُكَ بِأَسْمَائِكَ
-  transliteration: Ve es'elüke biesmâik
+  transliteration: Ve es'elüke biesmâike
   tr: Ve isimlerinle Senden diliyorum
   en: And I ask You by Your names
 invocations:
