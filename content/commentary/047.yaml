@@ -1,0 +1,12 @@
+- from: 1
+  to: 11
+  text: Medine'de inen ve adını ikinci âyette anılan Hz. Muhammed'den alan sûre, hakka uyanlarla insanları Allah yolundan engelleyenleri karşılaştırır. Dördüncü âyet, Mekkeli müşriklerle savaşın sürdüğü bir dönemde, çarpışma anını ve sonrasını konu edinir; esirler için karşılıksız veya fidyeyle salıverme yollarını anar. Bu mücadele bir sınavdır ve şehitlerin emeği kaybolmayacaktır. Allah'a yardım etmek, O'nun dinine destek olmak demektir; karşılığı ilâhî yardım ve sebattır. Müminlerin “mevlâ”sı, yani koruyucusu Allah'tır; vahiyden hoşlanmayanların çabası ise boşa çıkar.
+- from: 12
+  to: 19
+  text: "Hayatı yiyip eğlenmekten ibaret görenlerle Rabbinden gelen delile dayananlar bir tutulmaz. Yurdundan çıkarılan Hz. Peygamber'e, Mekke'den güçlü nice şehrin yıkıldığı hatırlatılır. Cennet, bozulmayan su, süt, lezzetli şarap ve süzme bal ırmaklarıyla tasvir edilir; bunlara Allah'ın bağışlaması eklenir. Münafıklar Resûlullah'ın meclisinde bulunup söyleneni kavramadan çıkarken, doğruyu arayanların hidayeti artar. Kıyametin belirtileri gelmişken yapılacak iş son âyette özetlenir: Allah'ın birliğini bilmek, kendisi için ve kadın erkek bütün müminler için bağışlanma dilemek."
+- from: 20
+  to: 28
+  text: Savaşı açıkça emreden bir sûre indiğinde, kalbinde hastalık olanların bakışlarını ölüm korkusu kaplar. Oysa onlara yakışan, iş ciddiye binince sözlerinde durmaktı. Yirmi ikinci âyet, yüz çevirdiklerinde veya yönetimi ele aldıklarında bozgunculuğa ve akrabalık bağlarını koparmaya yönelecekleri uyarısını taşır. Kur'an üzerinde düşünmemeleri, kalplere vurulmuş kilitlerle anlatılır. Doğruyu gördükten sonra geri dönmelerinin ardında şeytanın verdiği boş umutlar ve vahyin düşmanlarına gizlice verdikleri itaat sözü vardır. Bunun acısını ölüm anından itibaren duyacak, amelleri de boşa gidecektir.
+- from: 29
+  to: 38
+  text: Münafıkların gizlediği kin saklı kalmayacaktır; “lahnü'l-kavl”, yani sözlerindeki eda ve imalar onları ele verir. Sınavlar da gayret gösterip sabredenleri ortaya çıkarır. Müminlerden Allah'a ve elçisine itaat etmeleri, amellerini boşa çıkarmamaları ve düşman karşısında yılgınlıkla barış istememeleri beklenir. İnsanın mala düşkünlüğünü bilen Allah, servetin tamamını istemez. İstenen kadarını esirgeyen ise aslında kendini yoksun bırakır; çünkü muhtaç olan kuldur. Sûre, sorumluluktan kaçanların yerine onlara benzemeyen başka bir topluluğun getirileceği uyarısıyla biter.
