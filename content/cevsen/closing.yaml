@@ -1,14 +1,14 @@
 lines:
   - arabic: اللَّهُمَّ رَبَّنَا خَلِّصْنَا وَأَجِرْنَا وَنَجِّنَا مِنَ النَّارِ
-    transliteration: Allâhümme rabbenâ hallisnâ ve ecirnâ ve neccinâ mine'n-nâr
+    transliteration: Allâhümme rabbenâ hallısnâ ve ecirnâ ve neccinâ mine'n-nâr
     tr: Allah'ım, Rabbimiz! Bizi ateşten kurtar, koru ve selâmete çıkar.
     en: O Allah, our Lord, free us, shelter us and save us from the Fire.
   - arabic: وَعَافِنَا وَاعْفُ عَنَّا وَأَدْخِلْنَا الْجَنَّةَ دَارَ قُدْسِكَ مَعَ الْأَبْرَارِ
-    transliteration: Ve âfinâ ve''fü annâ ve edhılne'l-cennete dâra kudsike mea'l-ebrâr
+    transliteration: Ve âfinâ va'fü annâ ve edhılne'l-cennete dâra kudsike mea'l-ebrâr
     tr: Bize âfiyet ver, bizi affet ve iyilerle birlikte mukaddes yurdun olan cennete koy.
     en: Grant us well-being, pardon us and admit us with the righteous to the Garden, Your holy abode.
   - arabic: بِعَفْوِكَ يَا مُجِيرُ بِفَضْلِكَ يَا غَفَّارُ
-    transliteration: Biafvike yâ mücîr, bifadlike yâ ğaffâr
+    transliteration: Biafvike yâ Mücîr, bifadlike yâ Ğaffâr
     tr: Affınla, ey koruyan! Lütfunla, ey çok bağışlayan!
     en: By Your pardon, O Protector; by Your grace, O Ever-Forgiving.
   - arabic: وَأَسْأَلُكَ بِحَقِّ هَٰذِهِ الْأَسْمَاءِ الْكَرِيمَةِ الشَّرِيفَةِ وَالصِّفَاتِ الْجَلِيلَةِ اللَّطِيفَةِ
@@ -44,7 +44,7 @@ lines:
     tr: Ey Allah, ey Rahmân, ey Rahîm, ey çok bağışlayan, ey az amele çok karşılık veren!
     en: O Allah, O All-Merciful, O Most Compassionate, O Most Forgiving, O Most Appreciative!
   - arabic: أَسْأَلُكَ بِمَا أَحْصَيْتَهُ عَلَيْكَ مِنْ أَسْمَائِكَ الْحُسْنَى وَصِفَاتِكَ الْعُلْيَا وَكَلِمَاتِكَ التَّامَّةِ
-    transliteration: Es'elüke bimâ ahsaytehû aleyke min esmâike'l-husnâ ve sıfâtike'l-ulyâ ve kelimâtike't-tâmmeh
+    transliteration: Es'elüke bimâ ahsaytehû aleyke min esmâike'l-hüsnâ ve sıfâtike'l-ulyâ ve kelimâtike't-tâmmeh
     tr: 'Zâtın için saydığın en güzel isimlerin, yüce sıfatların ve eksiksiz kelimelerinle Senden diliyorum:'
     en: I ask You, by all that You have counted as Yours of Your most beautiful names, Your highest attributes and Your perfect words,
   - arabic: أَنْ تَغْفِرَ لِي وَلِوَالِدَيَّ وَلِجَمِيعِ الْمُؤْمِنِينَ وَالْمُؤْمِنَاتِ وَالْمُسْلِمِينَ وَالْمُسْلِمَاتِ الْأَحْيَاءِ مِنْهُمْ وَالْأَمْوَاتِ
@@ -60,11 +60,11 @@ lines:
     tr: İhtiyaçlarımızı gider, dünyada ve âhirette istediklerimizi bize ver.
     en: To meet our needs and give us what we ask in this world and the next;
   - arabic: وَتَخْتِمَ لَنَا بِالسَّعَادَةِ وَالشَّهَادَةِ وَالْكَرَامَةِ وَالْبُشْرَى عِنْدَ فِرَاقِ الدُّنْيَا
-    transliteration: Ve tahtime lenâ bi's-seâdeti ve'ş-şehâdeti ve'l-kerâmeti ve'l-büşrâ inde firâkı'd-dünyâ
+    transliteration: Ve tahtime lenâ bi's-saâdeti ve'ş-şehâdeti ve'l-kerâmeti ve'l-büşrâ inde firâkı'd-dünyâ
     tr: Dünyadan ayrılırken sonumuzu saadet, şehadet, ikram ve müjde ile getir.
     en: To seal our lives with happiness, the testimony of faith, honour and good news when we leave this world;
-  - arabic: وَتَجْزِيَ مُحَمَّدًا صَلَّى اللَّهُ عَلَيْهِ وَسَلَّمَ عَنَّا مَا هُوَ أَهْلُهُ وَمُسْتَحَقُّهُ
-    transliteration: Ve tecziye Muhammeden salla'llâhü aleyhi ve selleme annâ mâ hüve ehlühû ve müstehakkuh
+  - arabic: وَتَجْزِيَ مُحَمَّدًا صَلَّى اللَّهُ عَلَيْهِ وَسَلَّمَ عَنَّا مَا هُوَ أَهْلُهُ وَمُسْتَحِقُّهُ
+    transliteration: Ve tecziye Muhammeden salla'llâhü aleyhi ve selleme annâ mâ hüve ehlühû ve müstehıkkuh
     tr: Muhammed'i (Allah ona salât ve selâm etsin) bizim adımıza, lâyık olduğu ve hak ettiği şekilde mükâfatlandır.
     en: To reward Muhammad, may Allah bless him and give him peace, on our behalf as he merits and deserves;
   - arabic: وَأَنْ لَا تَكِلَنَا عَلَى أَنْفُسِنَا طَرْفَةَ عَيْنٍ وَلَا إِلَى أَحَدٍ مِنْ خَلْقِكَ
@@ -76,7 +76,7 @@ lines:
     tr: Hâlimizi düzelt ve bizi hiç uyumayan gözetiminle gözet.
     en: To set our affairs right and watch over us with Your eye that never sleeps;
   - arabic: وَتَحْفَظَنَا بِرُكْنِكَ الَّذِي لَا يُرَامُ يَا ذَا الْجَلَالِ وَالْإِكْرَامِ
-    transliteration: Ve tahfazanâ biruknike'llezî lâ yürâm, yâ ze'l-celâli ve'l-ikrâm
+    transliteration: Ve tahfazanâ birüknike'llezî lâ yürâm, yâ ze'l-celâli ve'l-ikrâm
     tr: Bizi kimsenin sarsamayacağı himayenle koru, ey celâl ve ikram sahibi!
     en: To guard us with Your support that none can assail, O Lord of majesty and honour;
   - arabic: وَأَنْ تَصْرِفَ عَنَّا وَعَمَّنْ عُلِّقَ عَلَيْهِ هَٰذِهِ الْأَسْمَاءُ آفَةَ الْجِنِّ وَالْإِنْسِ وَالشَّيَاطِينِ
@@ -100,7 +100,7 @@ lines:
     tr: Bize dünyada ve âhirette selâmet, âfiyet ve hayır nasip et. Rahmetinle, ey merhametlilerin en merhametlisi!
     en: And to grant us safety, well-being and good in this world and the next, by Your mercy, O Most Merciful of the merciful.
   - arabic: وَصَلَّى اللَّهُ عَلَى سَيِّدِنَا مُحَمَّدٍ وَآلِهِ وَصَحْبِهِ أَجْمَعِينَ
-    transliteration: Ve salla'llâhü alâ seyyidinâ Muhammedin ve âlihî ve sahbihî ecmeîn
+    transliteration: Ve salla'llâhü alâ seyyidinâ Muhammedin ve âlihî ve sahbihî ecmaîn
     tr: Allah, Efendimiz Muhammed'e, ailesine ve bütün ashabına salât etsin.
     en: May Allah bless our master Muhammad, his family and all his companions.
   - arabic: وَالْحَمْدُ لِلَّهِ رَبِّ الْعَالَمِينَ

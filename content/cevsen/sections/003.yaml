@@ -28,7 +28,7 @@ invocations:
     tr: Ey övenlerin en hayırlısı
     en: O Best of those who praise
   - arabic: يَا خَيْرَ الرَّازِقِينَ
-    transliteration: Yâ hayra'r-râzikîn
+    transliteration: Yâ hayra'r-râzıkîn
     tr: Ey rızık verenlerin en hayırlısı
     en: O Best of those who provide
   - arabic: يَا خَيْرَ الْفَاصِلِينَ

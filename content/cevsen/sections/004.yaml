@@ -28,7 +28,7 @@ invocations:
     tr: Ey hesabı çabuk gören
     en: O You who are swift in reckoning
   - arabic: يَا مَنْ هُوَ عِنْدَهُ حُسْنُ الثَّوَابِ
-    transliteration: Yâ men hüve indehû husnü's-sevâb
+    transliteration: Yâ men hüve indehû hüsnü's-sevâb
     tr: Ey mükâfatın güzeli katında olan
     en: O You with whom is the finest reward
   - arabic: يَا مَنْ هُوَ عِنْدَهُ أُمُّ الْكِتَابِ

@@ -20,7 +20,7 @@ invocations:
     tr: Ey hediyeleri geniş olan
     en: O You whose presents are vast
   - arabic: يَا رَازِقَ الْبَرَايَا
-    transliteration: Yâ râzika'l-berâyâ
+    transliteration: Yâ râzıka'l-berâyâ
     tr: Ey yaratılmışlara rızık veren
     en: O Provider of all creatures
   - arabic: يَا قَاضِيَ الْمَنَايَا

@@ -4,11 +4,11 @@ invocations:
     tr: Ey her eserin sanatkârı
     en: O Maker of all that is made
   - arabic: يَا خَالِقَ كُلِّ مَخْلُوقٍ
-    transliteration: Yâ hâlika külli mahlûk
+    transliteration: Yâ hâlıka külli mahlûk
     tr: Ey her yaratılmışın yaratıcısı
     en: O Creator of all that is created
   - arabic: يَا رَازِقَ كُلِّ مَرْزُوقٍ
-    transliteration: Yâ râzika külli merzûk
+    transliteration: Yâ râzıka külli merzûk
     tr: Ey her rızıklananın rızkını veren
     en: O Provider of all who are provided for
   - arabic: يَا مَالِكَ كُلِّ مَمْلُوكٍ

@@ -36,7 +36,7 @@ invocations:
     tr: Ey korktuğumda yardımcım
     en: O my helper in my fear
   - arabic: يَا دَلِيلِي عِنْدَ حَيْرَتِي
-    transliteration: Yâ delîlî inde hayratî
+    transliteration: Yâ delîlî inde hayretî
     tr: Ey şaşırdığımda yol gösterenim
     en: O my guide in my bewilderment
 refrain: hallisna

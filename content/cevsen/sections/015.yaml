@@ -20,11 +20,11 @@ invocations:
     tr: Ey hikmet ve beyan sahibi
     en: O Lord of wisdom and clear speech
   - arabic: يَا ذَا الرَّحْمَةِ وَالرِّضْوَانِ
-    transliteration: Yâ ze'r-rahmeti ve'r-ridvân
+    transliteration: Yâ ze'r-rahmeti ve'r-rıdvân
     tr: Ey rahmet ve hoşnutluk sahibi
     en: O Lord of mercy and good pleasure
   - arabic: يَا ذَا الْحُجَّةِ وَالْبُرْهَانِ
-    transliteration: Yâ ze'l-hucceti ve'l-bürhân
+    transliteration: Yâ ze'l-hücceti ve'l-bürhân
     tr: Ey delil ve burhan sahibi
     en: O Lord of evidence and proof
   - arabic: يَا ذَا الْعَظَمَةِ وَالسُّلْطَانِ

@@ -8,7 +8,7 @@ invocations:
     tr: Ey her şeyin ilâhı olan
     en: O You who are the God of all things
   - arabic: يَا مَنْ هُوَ خَالِقُ كُلِّ شَيْءٍ
-    transliteration: Yâ men hüve hâliku külli şey'
+    transliteration: Yâ men hüve hâlıku külli şey'
     tr: Ey her şeyin yaratıcısı olan
     en: O You who are the Creator of all things
   - arabic: يَا مَنْ هُوَ فَوْقَ كُلِّ شَيْءٍ

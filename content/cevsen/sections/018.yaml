@@ -32,7 +32,7 @@ invocations:
     tr: Ey takdirlerinde hikmetli olan
     en: O You who are wise in all You ordain
   - arabic: يَا مَنْ هُوَ فِي حُكْمِهِ لَطِيفٌ
-    transliteration: Yâ men hüve fî hukmihî latîf
+    transliteration: Yâ men hüve fî hükmihî latîf
     tr: Ey hükmünde lütufkâr olan
     en: O You who are kind in Your judgement
   - arabic: يَا مَنْ هُوَ فِي لُطْفِهِ قَدِيرٌ

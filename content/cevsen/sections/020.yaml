@@ -16,15 +16,15 @@ invocations:
     tr: Ey tövbeyi kabul eden
     en: O Accepter of repentance
   - arabic: يَا خَالِقَ الْخَلْقِ
-    transliteration: Yâ hâlika'l-halk
+    transliteration: Yâ hâlıka'l-halk
     tr: Ey bütün varlıkları yaratan
     en: O Creator of all creation
   - arabic: يَا صَادِقَ الْوَعْدِ
-    transliteration: Yâ sâdika'l-va'd
+    transliteration: Yâ sâdıka'l-va'd
     tr: Ey vaadinde doğru olan
     en: O You who are true to Your promise
   - arabic: يَا رَازِقَ الطِّفْلِ
-    transliteration: Yâ râzika't-tıfl
+    transliteration: Yâ râzıka't-tıfl
     tr: Ey yavruya rızık veren
     en: O Provider for the child
   - arabic: يَا مُوفِيَ الْعَهْدِ
@@ -36,7 +36,7 @@ invocations:
     tr: Ey sırrı bilen
     en: O Knower of secrets
   - arabic: يَا فَالِقَ الْحَبِّ
-    transliteration: Yâ fâlika'l-habb
+    transliteration: Yâ fâlıka'l-habb
     tr: Ey taneyi yarıp filizlendiren
     en: O Splitter of the grain
 refrain: hallisna

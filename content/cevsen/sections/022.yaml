@@ -28,7 +28,7 @@ invocations:
     tr: Ey bağışlaması geniş olan
     en: O You whose forgiveness is vast
   - arabic: يَا بَاسِطَ الْيَدَيْنِ بِالرَّحْمَةِ
-    transliteration: Yâ bâsita'l-yedeyni bi'r-rahmeh
+    transliteration: Yâ bâsıta'l-yedeyni bi'r-rahmeh
     tr: Ey ellerini rahmetle açan
     en: O You whose hands are outspread in mercy
   - arabic: يَا صَاحِبَ كُلِّ نَجْوَى

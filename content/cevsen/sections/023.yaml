@@ -1,6 +1,6 @@
 invocations:
   - arabic: يَا ذَا النِّعْمَةِ السَّابِغَةِ
-    transliteration: Yâ ze'n-ni'meti's-sâbiğah
+    transliteration: Yâ ze'n-ni'meti's-sâbığah
     tr: Ey bol nimet sahibi
     en: O Lord of abundant blessing
   - arabic: يَا ذَا الرَّحْمَةِ الْوَاسِعَةِ
@@ -8,7 +8,7 @@ invocations:
     tr: Ey geniş rahmet sahibi
     en: O Lord of vast mercy
   - arabic: يَا ذَا الْحِكْمَةِ الْبَالِغَةِ
-    transliteration: Yâ ze'l-hikmeti'l-bâliğah
+    transliteration: Yâ ze'l-hikmeti'l-bâlığah
     tr: Ey üstün hikmet sahibi
     en: O Lord of far-reaching wisdom
   - arabic: يَا ذَا الْقُدْرَةِ الْكَامِلَةِ
@@ -16,7 +16,7 @@ invocations:
     tr: Ey eksiksiz kudret sahibi
     en: O Lord of perfect power
   - arabic: يَا ذَا الْحُجَّةِ الْقَاطِعَةِ
-    transliteration: Yâ ze'l-hucceti'l-kâtıah
+    transliteration: Yâ ze'l-hücceti'l-kâtıah
     tr: Ey kesin delil sahibi
     en: O Lord of decisive proof
   - arabic: يَا ذَا الْكَرَامَةِ الظَّاهِرَةِ
@@ -36,7 +36,7 @@ invocations:
     tr: Ey sarsılmaz kuvvet sahibi
     en: O Lord of firm strength
   - arabic: يَا ذَا الْمِنَّةِ السَّابِقَةِ
-    transliteration: Yâ ze'l-minneti's-sâbikah
+    transliteration: Yâ ze'l-minneti's-sâbıkah
     tr: Ey önceden gelen lütfun sahibi
     en: O Lord of favour that comes first
 refrain: hallisna

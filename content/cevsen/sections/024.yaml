@@ -8,7 +8,7 @@ invocations:
     tr: Ey âdillerin en âdili
     en: O Most Just of the just
   - arabic: يَا أَصْدَقَ الصَّادِقِينَ
-    transliteration: Yâ asdeka's-sâdikîn
+    transliteration: Yâ asdeka's-sâdıkîn
     tr: Ey doğruların en doğrusu
     en: O Most Truthful of the truthful
   - arabic: يَا أَظْهَرَ الظَّاهِرِينَ
@@ -20,7 +20,7 @@ invocations:
     tr: Ey temizlerin en temizi
     en: O Purest of the pure
   - arabic: يَا أَحْسَنَ الْخَالِقِينَ
-    transliteration: Yâ ahsene'l-hâlikîn
+    transliteration: Yâ ahsene'l-hâlıkîn
     tr: Ey yaratanların en güzeli
     en: O Best of creators
   - arabic: يَا أَسْرَعَ الْحَاسِبِينَ

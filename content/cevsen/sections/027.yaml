@@ -16,7 +16,7 @@ invocations:
     tr: Ey kutsal belde Mekke'nin Rabbi
     en: O Lord of the sacred city
   - arabic: يَا رَبَّ الرُّكْنِ وَالْمَقَامِ
-    transliteration: Yâ rabbe'r-rukni ve'l-mekâm
+    transliteration: Yâ rabbe'r-rükni ve'l-makâm
     tr: Ey Rükn'ün ve Makâm-ı İbrâhim'in Rabbi
     en: O Lord of the Kaaba's Corner and the Station of Abraham
   - arabic: يَا رَبَّ الْمَشْعَرِ الْحَرَامِ
@@ -32,7 +32,7 @@ invocations:
     tr: Ey aydınlığın ve karanlığın Rabbi
     en: O Lord of light and darkness
   - arabic: يَا رَبَّ التَّحِيَّةِ وَالسَّلَامِ
-    transliteration: Yâ rabbe't-tehiyyeti ve's-selâm
+    transliteration: Yâ rabbe't-tahiyyeti ve's-selâm
     tr: Ey selâmın ve esenliğin Rabbi
     en: O Lord of greeting and peace
   - arabic: يَا رَبَّ الْجَلَالِ وَالْإِكْرَامِ

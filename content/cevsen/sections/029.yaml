@@ -37,11 +37,11 @@ invocations:
     tr: Ey her kusurdan uzak olan
     en: O Flawless One
   - arabic: يَا قَابِضُ
-    transliteration: Yâ Kâbid
+    transliteration: Yâ Kâbıd
     tr: Ey daraltan
     en: O You who restrict
   - arabic: يَا بَاسِطُ
-    transliteration: Yâ Bâsit
+    transliteration: Yâ Bâsıt
     tr: Ey genişleten
     en: O You who extend
 refrain: hallisna

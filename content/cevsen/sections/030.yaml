@@ -12,7 +12,7 @@ invocations:
     tr: Ey desteğini dileyene destek olan
     en: O Supporter of those who seek Your support
   - arabic: يَا حَافِظَ مَنِ اسْتَحْفَظَهُ
-    transliteration: Yâ hâfiza meni'stahfazah
+    transliteration: Yâ hâfıza meni'stahfazah
     tr: Ey korumasını dileyeni gözeten
     en: O Guardian of those who seek Your keeping
   - arabic: يَا مُكْرِمَ مَنِ اسْتَكْرَمَهُ

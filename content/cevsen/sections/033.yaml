@@ -7,11 +7,11 @@ invocations:
   - arabic: يَا وَاحِدُ
     transliteration: Yâ Vâhid
     tr: Ey bir olan
-    en: O One
+    en: O You who are One
   - arabic: يَا وَاجِدُ
     transliteration: Yâ Vâcid
     tr: Ey dilediğini bulan
-    en: O You who lack nothing
+    en: O You who find all You will
   - arabic: يَا شَاهِدُ
     transliteration: Yâ Şâhid
     tr: Ey her şeye şahit olan

@@ -34,7 +34,7 @@ invocations:
   - arabic: يَا مَنْ هُوَ كُلُّ شَيْءٍ صَائِرٌ إِلَيْهِ
     transliteration: Yâ men hüve küllü şey'in sâirun ileyh
     tr: Ey her şeyin sonunda kendisine vardığı
-    en: O You to whom all things are bound
+    en: O You to whom all things come in the end
   - arabic: يَا مَنْ هُوَ كُلُّ شَيْءٍ هَالِكٌ إِلَّا وَجْهَهُ
     transliteration: Yâ men hüve küllü şey'in hâlikün illâ vecheh
     tr: Ey zâtından başka her şeyin yok olacağı

@@ -1,6 +1,6 @@
 invocations:
   - arabic: يَا مَنْ هُوَ خَلَقَ فَسَوَّى
-    transliteration: Yâ men hüve haleka fesevvâ
+    transliteration: Yâ men hüve halaka fesevvâ
     tr: Ey yaratıp düzene koyan
     en: O You who created and proportioned
   - arabic: يَا مَنْ هُوَ قَدَّرَ فَهَدَى

@@ -8,7 +8,7 @@ invocations:
     tr: Ey kendisi yapılmamış olan sanatkâr
     en: O Maker who is not made
   - arabic: يَا خَالِقًا غَيْرَ مَخْلُوقٍ
-    transliteration: Yâ hâlikan ğayra mahlûk
+    transliteration: Yâ hâlıkan ğayra mahlûk
     tr: Ey kendisi yaratılmamış olan yaratıcı
     en: O Creator who is not created
   - arabic: يَا مَالِكًا غَيْرَ مَمْلُوكٍ
@@ -22,13 +22,13 @@ invocations:
   - arabic: يَا رَافِعًا غَيْرَ مَرْفُوعٍ
     transliteration: Yâ râfian ğayra merfû'
     tr: Ey yükselten, yükseltilmeye muhtaç olmayan
-    en: O Exalter who needs none to raise You
+    en: O Exalter who is raised by none
   - arabic: يَا حَافِظًا غَيْرَ مَحْفُوظٍ
-    transliteration: Yâ hâfizan ğayra mahfûz
+    transliteration: Yâ hâfızan ğayra mahfûz
     tr: Ey koruyan, korunmaya muhtaç olmayan
     en: O Guardian who needs no guarding
   - arabic: يَا نَاصِرًا غَيْرَ مَنْصُورٍ
-    transliteration: Yâ nâsıran ğayra mensûr
+    transliteration: Yâ nâsıran ğayra mansûr
     tr: Ey yardım eden, yardıma muhtaç olmayan
     en: O Helper who needs no help
   - arabic: يَا شَاهِدًا غَيْرَ غَائِبٍ
@@ -36,7 +36,7 @@ invocations:
     tr: Ey hiç ayrılmayan şahit
     en: O Witness who is never absent
   - arabic: يَا قَرِيبًا غَيْرَ بَعِيدٍ
-    transliteration: Yâ karîben ğayra beîd
+    transliteration: Yâ karîben ğayra baîd
     tr: Ey hiç uzak olmayan yakın
     en: O Near One who is never far
 refrain: ecirna

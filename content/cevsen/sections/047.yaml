@@ -12,7 +12,7 @@ invocations:
     tr: Ey nura şekil veren
     en: O Fashioner of light
   - arabic: يَا خَالِقَ النُّورِ
-    transliteration: Yâ hâlika'n-nûr
+    transliteration: Yâ hâlıka'n-nûr
     tr: Ey nuru yaratan
     en: O Creator of light
   - arabic: يَا مُقَدِّرَ النُّورِ

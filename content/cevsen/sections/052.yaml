@@ -16,7 +16,7 @@ invocations:
     tr: Ey çok tövbe edenlerin sevgilisi
     en: O Beloved of those who often repent
   - arabic: يَا رَازِقَ الْمُقِلِّينَ
-    transliteration: Yâ râzika'l-mukıllîn
+    transliteration: Yâ râzıka'l-mukıllîn
     tr: Ey darda olanlara rızık veren
     en: O Provider of those who have little
   - arabic: يَا رَجَاءَ الْمُذْنِبِينَ

@@ -24,11 +24,11 @@ invocations:
     tr: Ey en büyük âyetler kendisinin olan
     en: O You to whom the greatest signs belong
   - arabic: يَا مَنْ لَهُ الْأَسْمَاءُ الْحُسْنَى
-    transliteration: Yâ men lehü'l-esmâü'l-husnâ
+    transliteration: Yâ men lehü'l-esmâü'l-hüsnâ
     tr: Ey en güzel isimler kendisinin olan
     en: O You to whom the most beautiful names belong
   - arabic: يَا مَنْ لَهُ الْحُكْمُ وَالْقَضَاءُ
-    transliteration: Yâ men lehü'l-hukmü ve'l-kadâ'
+    transliteration: Yâ men lehü'l-hükmü ve'l-kadâ'
     tr: Ey hüküm ve karar kendisinin olan
     en: O You to whom judgement and decree belong
   - arabic: يَا مَنْ لَهُ السَّمَاوَاتُ الْعُلَى

@@ -24,7 +24,7 @@ invocations:
     tr: Ey dağlarda hazineleri olan
     en: O You whose treasures are in the mountains
   - arabic: يَا مَنْ أَحْسَنَ كُلَّ شَيْءٍ خَلَقَهُ
-    transliteration: Yâ men ahsene külle şey'in halekah
+    transliteration: Yâ men ahsene külle şey'in halakah
     tr: Ey yarattığı her şeyi güzel yapan
     en: O You who made well all that You created
   - arabic: يَا مَنْ إِلَيْهِ يُرْجَعُ الْأَمْرُ كُلُّهُ

@@ -21,19 +21,19 @@ invocations:
     tr: Ey zâtı gizli olan
     en: O Hidden One
   - arabic: يَا خَالِقُ
-    transliteration: Yâ Hâlik
+    transliteration: Yâ Hâlık
     tr: Ey yaratan
     en: O Creator
   - arabic: يَا رَازِقُ
-    transliteration: Yâ Râzik
+    transliteration: Yâ Râzık
     tr: Ey rızık veren
     en: O Provider
   - arabic: يَا صَادِقُ
-    transliteration: Yâ Sâdik
+    transliteration: Yâ Sâdık
     tr: Ey sözü doğru olan
     en: O Truthful One
   - arabic: يَا سَابِقُ
-    transliteration: Yâ Sâbik
+    transliteration: Yâ Sâbık
     tr: Ey her şeyin önünde olan
     en: O You who precede all
   - arabic: يَا سَائِقُ
@@ -41,7 +41,7 @@ invocations:
     tr: Ey her şeyi sevk eden
     en: O You who drive all things onward
   - arabic: يَا فَالِقُ
-    transliteration: Yâ Fâlik
+    transliteration: Yâ Fâlık
     tr: Ey yarıp çıkaran
     en: O You who split open and bring forth
 refrain: ecirna

@@ -4,7 +4,7 @@ invocations:
     tr: Ey geceyi ve gündüzü birbirine çeviren
     en: O You who alternate night and day
   - arabic: يَا مَنْ خَلَقَ الظُّلُمَاتِ وَالنُّورَ
-    transliteration: Yâ men haleka'z-zulümâti ve'n-nûr
+    transliteration: Yâ men halaka'z-zulümâti ve'n-nûr
     tr: Ey karanlıkları ve aydınlığı yaratan
     en: O You who created darkness and light
   - arabic: يَا مَنْ جَعَلَ الظِّلَّ وَالْحَرُورَ
@@ -16,7 +16,7 @@ invocations:
     tr: Ey güneşi ve ayı emrine boyun eğdiren
     en: O You who subjected the sun and the moon
   - arabic: يَا مَنْ خَلَقَ الْمَوْتَ وَالْحَيَاةَ
-    transliteration: Yâ men haleka'l-mevte ve'l-hayâh
+    transliteration: Yâ men halaka'l-mevte ve'l-hayâh
     tr: Ey ölümü ve hayatı yaratan
     en: O You who created death and life
   - arabic: يَا مَنْ لَهُ الْخَلْقُ وَالْأَمْرُ

@@ -25,7 +25,7 @@ invocations:
     tr: Ey sabrı sonsuz olan
     en: O Ever-Patient
   - arabic: يَا رَزَّاقُ
-    transliteration: Yâ Razzâk
+    transliteration: Yâ Rezzâk
     tr: Ey bol rızık veren
     en: O All-Providing
   - arabic: يَا فَتَّاحُ

@@ -1,6 +1,6 @@
 invocations:
   - arabic: يَا مَنْ خَلَقَنِي وَسَوَّانِي
-    transliteration: Yâ men halekanî ve sevvânî
+    transliteration: Yâ men halakanî ve sevvânî
     tr: Ey beni yaratan ve biçimlendiren
     en: O You who created me and shaped me
   - arabic: يَا مَنْ رَزَقَنِي وَرَبَّانِي

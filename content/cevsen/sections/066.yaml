@@ -1,10 +1,10 @@
 invocations:
   - arabic: يَا مَنْ يُحِقُّ الْحَقَّ بِكَلِمَاتِهِ
-    transliteration: Yâ men yuhikku'l-hakka bikelimâtih
+    transliteration: Yâ men yuhıkku'l-hakka bikelimâtih
     tr: Ey sözleriyle hakkı gerçekleştiren
     en: O You who establish the truth by Your words
   - arabic: يَا مَنْ لَا مُعَقِّبَ لِحُكْمِهِ
-    transliteration: Yâ men lâ muakkıbe lihukmih
+    transliteration: Yâ men lâ muakkıbe lihükmih
     tr: Ey hükmünü bozacak kimse olmayan
     en: O You whose judgement none can overturn
   - arabic: يَا مَنْ لَا رَادَّ لِقَضَائِهِ

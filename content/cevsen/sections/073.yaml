@@ -1,7 +1,7 @@
 invocations:
   - arabic: يَا مَنْ هُوَ أَحَدٌ بِلَا ضِدٍّ
     transliteration: Yâ men hüve ehadün bilâ dıdd
-    tr: Ey zıddı olmayan bir
+    tr: Ey zıddı olmayan Bir
     en: O You who are One with no opposite
   - arabic: يَا مَنْ هُوَ فَرْدٌ بِلَا نِدٍّ
     transliteration: Yâ men hüve ferdün bilâ nidd

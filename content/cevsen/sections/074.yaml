@@ -5,8 +5,8 @@ invocations:
     en: O You whose remembrance is an honour for those who remember
   - arabic: يَا مَنْ هُوَ شُكْرُهُ فَوْزٌ لِلشَّاكِرِينَ
     transliteration: Yâ men hüve şükruhû fevzün li'ş-şâkirîn
-    tr: Ey şükrü, şükredenler için kazanç olan
-    en: O You whom it is a triumph for the thankful to thank
+    tr: Ey kendisine şükür, şükredenler için kazanç olan
+    en: O You in thanking whom the thankful triumph
   - arabic: يَا مَنْ هُوَ حَمْدُهُ فَخْرٌ لِلْحَامِدِينَ
     transliteration: Yâ men hüve hamdühû fahrun li'l-hâmidîn
     tr: Ey hamdi, hamdedenler için övünç olan
@@ -14,7 +14,7 @@ invocations:
   - arabic: يَا مَنْ هُوَ طَاعَتُهُ نَجَاةٌ لِلْمُطِيعِينَ
     transliteration: Yâ men hüve tâatühû necâtün li'l-mutîîn
     tr: Ey kendisine itaat, itaat edenler için kurtuluş olan
-    en: O You whom it is salvation for the obedient to obey
+    en: O You in obeying whom the obedient are saved
   - arabic: يَا مَنْ هُوَ بَابُهُ مَفْتُوحٌ لِلطَّالِبِينَ
     transliteration: Yâ men hüve bâbühû meftûhun li't-tâlibîn
     tr: Ey kapısı arayanlara açık olan

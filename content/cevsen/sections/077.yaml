@@ -16,11 +16,11 @@ invocations:
     tr: Ey yakalaması çetin olan
     en: O Lord of the mighty grasp
   - arabic: يَا ذَا الْوَعْدِ وَالْوَعِيدِ
-    transliteration: Yâ ze'l-va'di ve'l-veîd
+    transliteration: Yâ ze'l-va'di ve'l-vaîd
     tr: Ey vaat ve uyarı sahibi
     en: O Lord of the promise and the warning
   - arabic: يَا قَرِيبًا غَيْرَ بَعِيدٍ
-    transliteration: Yâ karîben ğayra beîd
+    transliteration: Yâ karîben ğayra baîd
     tr: Ey hiç uzak olmayan yakın
     en: O Near One who is never far
   - arabic: يَا مَنْ هُوَ الْوَلِيُّ الْحَمِيدُ

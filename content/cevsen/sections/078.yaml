@@ -8,20 +8,20 @@ invocations:
     tr: Ey benzeri de dengi de olmayan
     en: O You who have no likeness and no equal
   - arabic: يَا خَالِقَ الشَّمْسِ وَالْقَمَرِ الْمُنِيرِ
-    transliteration: Yâ hâlika'ş-şemsi ve'l-kameri'l-münîr
+    transliteration: Yâ hâlıka'ş-şemsi ve'l-kameri'l-münîr
     tr: Ey güneşi ve parlak ayı yaratan
     en: O Creator of the sun and the shining moon
   - arabic: يَا مُغْنِيَ الْبَائِسِ الْفَقِيرِ
-    transliteration: Yâ muğniye'l-bâisi'l-fekîr
+    transliteration: Yâ muğniye'l-bâisi'l-fakîr
     tr: Ey düşkün yoksulu zengin eden
     en: O Enricher of the wretched poor
   - arabic: يَا رَازِقَ الطِّفْلِ الصَّغِيرِ
-    transliteration: Yâ râzika't-tıfli's-sağîr
+    transliteration: Yâ râzıka't-tıfli's-sağîr
     tr: Ey küçük yavruya rızık veren
     en: O Provider for the little child
   - arabic: يَا رَاحِمَ الشَّيْخِ الْكَبِيرِ
     transliteration: Yâ râhime'ş-şeyhı'l-kebîr
-    tr: Ey yaşlı ihtiyara merhamet eden
+    tr: Ey yaşı ilerlemiş ihtiyara merhamet eden
     en: O You who have mercy on the very old
   - arabic: يَا عِصْمَةَ الْخَائِفِ الْمُسْتَجِيرِ
     transliteration: Yâ ismete'l-hâifi'l-müstecîr

@@ -4,7 +4,7 @@ invocations:
     tr: Ey cömertlik ve nimetler sahibi
     en: O Lord of generosity and blessings
   - arabic: يَا ذَا الْفَضْلِ وَالْكَرَمِ
-    transliteration: Yâ ze'l-fadli ve'l-keram
+    transliteration: Yâ ze'l-fadli ve'l-kerem
     tr: Ey lütuf ve kerem sahibi
     en: O Lord of grace and bounty
   - arabic: يَا ذَا الْبَأْسِ وَالنِّقَمِ
@@ -12,7 +12,7 @@ invocations:
     tr: Ey çetin güç ve cezalar sahibi
     en: O Lord of force and retribution
   - arabic: يَا خَالِقَ اللَّوْحِ وَالْقَلَمِ
-    transliteration: Yâ hâlika'l-levhi ve'l-kalem
+    transliteration: Yâ hâlıka'l-levhi ve'l-kalem
     tr: Ey Levh'i ve Kalem'i yaratan
     en: O Creator of the Tablet and the Pen
   - arabic: يَا بَارِئَ الذَّرِّ وَالنَّسَمِ
@@ -32,7 +32,7 @@ invocations:
     tr: Ey sırları ve niyetleri bilen
     en: O Knower of secrets and aspirations
   - arabic: يَا مَنْ لَهُ الْبَيْتُ وَالْحَرَمُ
-    transliteration: Yâ men lehü'l-beytü ve'l-haram
+    transliteration: Yâ men lehü'l-beytü ve'l-harem
     tr: Ey Kâbe ve Harem kendisinin olan
     en: O You to whom the House and the Sanctuary belong
   - arabic: يَا مَنْ يَخْلُقُ الْأَشْيَاءَ مِنَ الْعَدَمِ

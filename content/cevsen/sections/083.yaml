@@ -4,7 +4,7 @@ invocations:
     tr: Ey eş de çocuk da edinmemiş olan
     en: O You who have taken neither spouse nor child
   - arabic: يَا مَنْ لَا يُشْرِكُ فِي حُكْمِهِ أَحَدًا
-    transliteration: Yâ men lâ yüşrikü fî hukmihî ehadâ
+    transliteration: Yâ men lâ yüşrikü fî hükmihî ehadâ
     tr: Ey hükmüne kimseyi ortak etmeyen
     en: O You who share Your rule with no one
   - arabic: يَا مَنْ جَعَلَ لِكُلِّ شَيْءٍ قَدْرًا

@@ -13,7 +13,7 @@ invocations:
     tr: Ey yücelten
     en: O Giver of greatness
   - arabic: يَا مُنَعِّمُ
-    transliteration: Yâ Müna'im
+    transliteration: Yâ Müna''im
     tr: Ey nimetlerle donatan
     en: O Giver of blessings
   - arabic: يَا مُعْطِي
@@ -33,7 +33,7 @@ invocations:
     tr: Ey ilk defa var eden
     en: O You who first bring forth
   - arabic: يَا مُرْضِي
-    transliteration: Yâ Mürdî
+    transliteration: Yâ Murdî
     tr: Ey hoşnut eden
     en: O Giver of contentment
   - arabic: يَا مُنْجِي

@@ -8,7 +8,7 @@ invocations:
     tr: Ey her şeyin ilâhı ve sanatkârı
     en: O God and Maker of all things
   - arabic: يَا رَازِقَ كُلِّ شَيْءٍ وَخَالِقَهُ
-    transliteration: Yâ râzika külli şey'in ve hâlikah
+    transliteration: Yâ râzıka külli şey'in ve hâlıkah
     tr: Ey her şeye rızık veren ve her şeyi yaratan
     en: O Provider and Creator of all things
   - arabic: يَا فَاطِرَ كُلِّ شَيْءٍ وَمَلِيكَهُ
@@ -16,7 +16,7 @@ invocations:
     tr: Ey her şeyin yaratıcısı ve hükümdarı
     en: O Originator and King of all things
   - arabic: يَا قَابِضَ كُلِّ شَيْءٍ وَبَاسِطَهُ
-    transliteration: Yâ kâbida külli şey'in ve bâsitah
+    transliteration: Yâ kâbıda külli şey'in ve bâsıtah
     tr: Ey her şeyi daraltan ve genişleten
     en: O You who restrict and extend all things
   - arabic: يَا مُبْدِئَ كُلِّ شَيْءٍ وَمُعِيدَهُ

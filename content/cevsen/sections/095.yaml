@@ -28,7 +28,7 @@ invocations:
     tr: Ey hilminde hikmetli olan
     en: O You who are wise in Your forbearance
   - arabic: يَا مَنْ هُوَ فِي حُكْمِهِ عَظِيمٌ
-    transliteration: Yâ men hüve fî hukmihî azîm
+    transliteration: Yâ men hüve fî hükmihî azîm
     tr: Ey hükmünde büyük olan
     en: O You who are great in Your judgement
   - arabic: يَا مَنْ هُوَ فِي عَظَمَتِهِ رَحِيمٌ

@@ -1,10 +1,10 @@
 invocations:
   - arabic: يَا مَنْ هُوَ عِلْمُهُ سَابِقٌ
-    transliteration: Yâ men hüve ilmühû sâbik
+    transliteration: Yâ men hüve ilmühû sâbık
     tr: Ey ilmi her şeyden önce olan
     en: O You whose knowledge comes before all
   - arabic: يَا مَنْ هُوَ وَعْدُهُ صَادِقٌ
-    transliteration: Yâ men hüve va'dühû sâdik
+    transliteration: Yâ men hüve va'dühû sâdık
     tr: Ey vaadi doğru olan
     en: O You whose promise is true
   - arabic: يَا مَنْ هُوَ لُطْفُهُ ظَاهِرٌ

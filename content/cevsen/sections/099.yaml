@@ -36,7 +36,7 @@ invocations:
     tr: Ey dönüş kendisine olan
     en: O You to whom is the return
   - arabic: يَا غَفُورُ يَا تَوَّابُ
-    transliteration: Yâ ğafûru yâ tevvâb
+    transliteration: Yâ Ğafûru yâ Tevvâb
     tr: Ey çok bağışlayan, ey tövbeleri kabul eden
     en: O Most Forgiving, O Accepter of repentance
 refrain: hallisna

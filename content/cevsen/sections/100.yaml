@@ -25,7 +25,7 @@ invocations:
     tr: Ey yardımcımız
     en: O our Helper
   - arabic: يَا حَافِظَنَا
-    transliteration: Yâ Hâfizanâ
+    transliteration: Yâ Hâfızanâ
     tr: Ey koruyucumuz
     en: O our Guardian
   - arabic: يَا قَادِرَنَا
@@ -33,7 +33,7 @@ invocations:
     tr: Ey bize gücü yeten
     en: O You who have power over us
   - arabic: يَا رَازِقَنَا
-    transliteration: Yâ Râzikanâ
+    transliteration: Yâ Râzıkanâ
     tr: Ey rızkımızı veren
     en: O our Provider
   - arabic: يَا دَلِيلَنَا
