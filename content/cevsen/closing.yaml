@@ -1,6 +1,6 @@
 lines:
   - arabic: اللَّهُمَّ رَبَّنَا خَلِّصْنَا وَأَجِرْنَا وَنَجِّنَا مِنَ النَّارِ
-    transliteration: Allâhümme rabbenâ hallısnâ ve ecirnâ ve neccinâ mine'n-nâr
+    transliteration: Allâhümme rabbenâ hallisnâ ve ecirnâ ve neccinâ mine'n-nâr
     tr: Allah'ım, Rabbimiz! Bizi ateşten kurtar, koru ve selâmete çıkar.
     en: O Allah, our Lord, free us, shelter us and save us from the Fire.
   - arabic: وَعَافِنَا وَاعْفُ عَنَّا وَأَدْخِلْنَا الْجَنَّةَ دَارَ قُدْسِكَ مَعَ الْأَبْرَارِ

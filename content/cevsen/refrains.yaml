@@ -1,6 +1,6 @@
 hallisna:
   arabic: سُبْحَانَكَ يَا لَا إِلَٰهَ إِلَّا أَنْتَ الْأَمَانُ الْأَمَانُ خَلِّصْنَا مِنَ النَّارِ
-  transliteration: Sübhâneke yâ lâ ilâhe illâ ente'l-emânü'l-emân, hallısnâ mine'n-nâr
+  transliteration: Sübhâneke yâ lâ ilâhe illâ ente'l-emânü'l-emân, hallisnâ mine'n-nâr
   tr: Sen her eksiklikten uzaksın, ey kendisinden başka ilâh olmayan! Aman diliyoruz, aman! Bizi ateşten kurtar.
   en: Glory be to You, O You besides whom there is no god! Grant us safety, grant us safety! Free us from the Fire.
 ecirna:
