@@ -1,0 +1,3 @@
+import { useSyncState } from '@/hooks/sync/useSyncState';
+
+export const useIsOffline = (): boolean => useSyncState((state) => state.isOffline);

@@ -1,0 +1,111 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
+import type { RoomChanges, RoomState, Task, ZikirShare } from '@/lib/api/types';
+import { getProgress, type RoomProgress } from '@/lib/rooms/progress';
+import { findShare } from '@/lib/rooms/zikirShares';
+import { isUnindexedClaim, reapplyWrites } from '@/lib/sync/reapplyWrites';
+import { getShareOwnerId, type WriteQueue } from '@/lib/sync/writeQueue';
+
+/**
+ * What a screen shows: the confirmed state with the pending writes reapplied. `members` is in
+ * joining order and includes removed ones; `tasks` is in index order. Every record, list and
+ * field keeps its identity while its content is unchanged.
+ */
+export interface RoomView extends RoomChanges {
+  /** The user's own member id in this room. */
+  memberId: string;
+  isCreator: boolean;
+  progress: RoomProgress;
+  /** The user's assigned and done tasks. */
+  myTasks: Task[];
+  /** Null unless the room is a zikir room. */
+  myShare: ZikirShare | null;
+  /** Tasks whose shown state the server has not confirmed. */
+  waitingTaskIndexes: number[];
+  /** By member id: the part of the shown count that the server has not confirmed. */
+  waitingCounts: Record<string, number>;
+  /** "Take a task" claims for which the server has not yet named a task. */
+  waitingClaimCount: number;
+  pendingWriteCount: number;
+}
+
+const reuseValue = <Value>(previous: Value | undefined, next: Value): Value =>
+  previous !== undefined && shallow(previous, next) ? previous : next;
+
+const reuseRecords = <Item>(
+  previous: Item[] | undefined,
+  next: Item[],
+  getKey: (record: Item) => string | number,
+): Item[] => {
+  if (!previous || previous === next) return next;
+  // A tap moves no record, so only a changed order pays for the map.
+  let recordsByKey: Map<string | number, Item> | undefined;
+  const records = next.map((record, position) => {
+    const candidate = previous[position];
+    if (candidate && getKey(candidate) === getKey(record)) return reuseValue(candidate, record);
+    recordsByKey ??= new Map(previous.map((item) => [getKey(item), item]));
+    return reuseValue(recordsByKey.get(getKey(record)), record);
+  });
+  const isUnchanged =
+    records.length === previous.length && records.every((item, index) => item === previous[index]);
+  return isUnchanged ? previous : records;
+};
+
+const getWaitingCounts = (
+  confirmed: RoomState,
+  { shares }: RoomChanges,
+  { writes }: WriteQueue,
+): Record<string, number> => {
+  const waitingCounts: Record<string, number> = {};
+  for (const write of writes) {
+    if (write.op !== 'zikirDelta') continue;
+    const memberId = getShareOwnerId(write, confirmed.memberId);
+    const confirmedCount = findShare(confirmed.shares, memberId)?.count ?? 0;
+    waitingCounts[memberId] = (findShare(shares, memberId)?.count ?? 0) - confirmedCount;
+  }
+  return waitingCounts;
+};
+
+export const buildRoomView = (
+  confirmed: RoomState,
+  queue: WriteQueue,
+  previous?: RoomView,
+): RoomView => {
+  const { memberId } = confirmed;
+  const state = reapplyWrites(confirmed, queue);
+  const tasks = reuseRecords(previous?.tasks, state.tasks, (task) => task.index);
+  const shares = reuseRecords(previous?.shares, state.shares, (share) => share.memberId);
+  const myTasks = tasks.filter((task) => task.assigneeId === memberId);
+  const waitingTaskIndexes = state.tasks
+    .filter((task, position) => task !== confirmed.tasks[position])
+    .map((task) => task.index);
+
+  return reuseValue(previous, {
+    room: reuseValue(previous?.room, state.room),
+    members: reuseRecords(previous?.members, state.members, (member) => member.id),
+    tasks,
+    shares,
+    memberId,
+    isCreator: state.room.creatorId === memberId,
+    progress: reuseValue(previous?.progress, getProgress(state)),
+    myTasks: reuseValue(previous?.myTasks, myTasks),
+    myShare: findShare(shares, memberId) ?? null,
+    waitingTaskIndexes: reuseValue(previous?.waitingTaskIndexes, waitingTaskIndexes),
+    waitingCounts: reuseValue(previous?.waitingCounts, getWaitingCounts(confirmed, state, queue)),
+    waitingClaimCount: queue.writes.filter(isUnindexedClaim).length,
+    pendingWriteCount: queue.writes.length,
+  });
+};
+
+/** True while the user has something left to read or count in an open room. */
+export const hasOpenShare = ({ room, myTasks, myShare }: RoomView): boolean =>
+  room.status === 'open' &&
+  (myShare ? myShare.count < myShare.share : myTasks.some(({ state }) => state === 'assigned'));
+
+/** Open rooms first, then the newest first. Activity does not reorder the list. */
+export const sortRoomViews = (views: RoomView[]): RoomView[] =>
+  [...views].sort(
+    (a, b) =>
+      Number(b.room.status === 'open') - Number(a.room.status === 'open') ||
+      Date.parse(b.room.createdAt) - Date.parse(a.room.createdAt),
+  );
