@@ -1,0 +1,64 @@
+"""The application factory."""
+
+import os
+from collections.abc import Iterable
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
+
+from flask import Flask
+from flask.json.provider import DefaultJSONProvider
+from flask_cors import CORS
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from halka import content, health
+from halka.api import create_api
+from halka.commands import purge_rooms
+from halka.config import Settings, read_settings
+from halka.database import init_database
+from halka.rate_limits import init_rate_limits
+from halka.realtime.sockets import init_sockets
+from halka.rooms import routes
+
+MAX_BODY_BYTES = 16 * 1024
+
+
+class UnsortedJsonProvider(DefaultJSONProvider):
+    sort_keys = False
+
+
+def disable_websocket_compression(application: WSGIApplication) -> WSGIApplication:
+    """Compression doubles a socket's memory, and simple-websocket has no option against it."""
+
+    def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+        return application(environ, start_response)
+
+    return handle_request
+
+
+def create_app(settings: Settings | None = None) -> Flask:
+    settings = settings or read_settings(os.environ)
+    app = Flask("halka")
+    app.config.update(SETTINGS=settings, MAX_CONTENT_LENGTH=MAX_BODY_BYTES)
+    app.json = UnsortedJsonProvider(app)
+
+    init_database(app, settings)
+    init_rate_limits(app, settings)
+    init_sockets(app, settings)
+    if settings.allowed_origins:
+        CORS(
+            app,
+            origins=settings.allowed_origins,
+            expose_headers=["ETag", "Retry-After"],
+            max_age=3600,
+        )
+
+    api = create_api(app)
+    api.register_blueprint(routes.blueprint)
+    api.register_blueprint(content.blueprint)
+    api.register_blueprint(health.blueprint)
+    app.cli.add_command(purge_rooms)
+
+    proxy_count = settings.trusted_proxy_count
+    application = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)
+    app.wsgi_app = disable_websocket_compression(application)  # type: ignore[method-assign,assignment]
+    return app

@@ -1,0 +1,91 @@
+"""Column lists, bind parameters and look-ups that the room services share.
+
+Statements on frequent paths are module constants, because building one costs more than running it.
+"""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import BigInteger, Connection, LargeBinary, Uuid, bindparam, select
+
+from halka.errors import ApiError, ErrorCode
+from halka.records import Member, MemberState, Room
+from halka.tables import member, room, task, zikir_share
+
+# Each list is in the field order of its class in halka.records.
+ROOM_COLUMNS = tuple(room.c)
+TASK_COLUMNS = tuple(task.c)
+SHARE_COLUMNS = tuple(zikir_share.c)
+MEMBER_COLUMNS = (
+    member.c.id,
+    member.c.room_id,
+    member.c.nickname,
+    member.c.joined_at,
+    member.c.state,
+    member.c.participant_hash.is_not(None).label("has_app"),
+    member.c.revision,
+)
+
+# An UPDATE reserves its table's column names, so the parameters have other names.
+ROOM_ID = bindparam("room", type_=Uuid)
+MEMBER_ID = bindparam("member", type_=Uuid)
+PARTICIPANT_HASH = bindparam("participant", type_=LargeBinary)
+SEQUENCE = bindparam("sequence", type_=BigInteger)
+NEW_REVISION = bindparam("new_revision", type_=BigInteger)
+
+IS_ACTIVE = member.c.state == MemberState.ACTIVE.value
+IS_CALLER = (member.c.room_id == ROOM_ID) & (member.c.participant_hash == PARTICIPANT_HASH)
+JOIN_ORDER = (member.c.joined_at, member.c.id)
+
+SELECT_ROOM = select(*ROOM_COLUMNS).where(room.c.id == ROOM_ID)
+SELECT_CALLER = select(member.c.id, member.c.state, member.c.last_sequence).where(IS_CALLER)
+SELECT_CALLER_FOR_SHARE = SELECT_CALLER.with_for_update(read=True)
+SELECT_MEMBER = select(*MEMBER_COLUMNS).where(member.c.room_id == ROOM_ID, member.c.id == MEMBER_ID)
+
+
+@dataclass(slots=True)
+class Caller:
+    member_id: UUID
+    state: str
+    last_sequence: int
+
+
+def get_room(connection: Connection, room_id: UUID) -> Room:
+    row = connection.execute(SELECT_ROOM, {"room": room_id}).first()
+    if row is None:
+        raise ApiError(ErrorCode.ROOM_NOT_FOUND)
+    return Room(*row)
+
+
+def find_caller(
+    connection: Connection, room_id: UUID, participant_hash: bytes, lock: bool = False
+) -> Caller | None:
+    """Return the participant's membership, if any. A removed member is refused everywhere."""
+    statement = SELECT_CALLER_FOR_SHARE if lock else SELECT_CALLER
+    row = connection.execute(statement, {"room": room_id, "participant": participant_hash}).first()
+    if row is None:
+        return None
+    if row.state == MemberState.REMOVED:
+        raise ApiError(ErrorCode.MEMBER_REMOVED)
+    return Caller(*row)
+
+
+def get_active_caller(
+    connection: Connection, room_id: UUID, participant_hash: bytes, lock: bool = False
+) -> Caller:
+    caller = find_caller(connection, room_id, participant_hash, lock)
+    if caller is None or caller.state != MemberState.ACTIVE:
+        raise ApiError(ErrorCode.NOT_MEMBER)
+    return caller
+
+
+def find_member(connection: Connection, room_id: UUID, member_id: UUID) -> Member | None:
+    row = connection.execute(SELECT_MEMBER, {"room": room_id, "member": member_id}).first()
+    return None if row is None else Member(*row)
+
+
+def get_active_member(connection: Connection, room_id: UUID, member_id: UUID) -> Member:
+    found_member = find_member(connection, room_id, member_id)
+    if found_member is None or found_member.removed:
+        raise ApiError(ErrorCode.MEMBER_NOT_FOUND)
+    return found_member
