@@ -1,0 +1,6 @@
+- from: 1
+  to: 28
+  text: "Sûre, Hz. Mûsâ'nın vahiy aldığı Tûr'a, yazılı kitaba, Beyt-i Ma'mûr'a, göğe ve denize yeminle azabın önlenemeyeceğini bildirir. Beyt-i Ma'mûr, Kâbe veya meleklerin gökteki mâbedi olarak açıklanmıştır. Vahye sihir diyenlere, karşılarındaki ateşin de sihir olup olmadığı sorulacaktır. Müminlere ise özel bir müjde verilir: İmanda kendilerini izleyen çocukları, kimsenin ödülü azaltılmadan yanlarına katılacaktır. Cennetteki sohbetlerinde, dünyada aileleri arasındayken duydukları âkıbet kaygısını ve dualarını hatırlar, kurtuluşlarını iyiliği bol olan Allah'ın lutfuna bağlarlar."
+- from: 29
+  to: 49
+  text: "Hz. Peygamber'e kâhin, deli veya şair diyenlerden Kur'an'a benzer bir söz getirmeleri istenir. Ardından gelen sorular bütün dayanaklarını yoklar: Yaratıcısız mı var olmuşlardır, kendilerini mi yaratmışlardır, ilâhî hazineler veya gaybın bilgisi ellerinde midir? Buhârî'nin rivayetine göre Cübeyr b. Mut'im, bu âyetleri akşam namazında Resûlullah'tan dinlediğinde kalbinin yerinden uçacak gibi olduğunu söylemiştir. Gökten inen azabı bile bulut sayacak kadar inatçı olanlara karşı Peygamber'e, ilâhî gözetim altında bulunduğu bildirilir; sabır ve tesbih emredilir."

@@ -1,0 +1,9 @@
+- from: 1
+  to: 10
+  text: "Haşr sûresi, antlaşmayı bozan yahudi kabilesi Benî Nadîr'in, güvendiği kalelerden çıkarılıp Medine'den sürülmesini anlatır. Çarpışma olmadan elde edilen ve “fey” denilen mallarda yetimlerin, yoksulların ve yolcuların payı belirtilir; amaç, servetin yalnız zenginler arasında dolaşmamasıdır. Peygamber'in verdiğini almak, yasakladığından kaçınmak emredilir. Ardından üç topluluk övülür: her şeyini bırakıp gelen muhacirler, kendileri muhtaçken onları önceleyen ensar ve öncekiler için af dileyip kinden arınmak isteyen sonraki müminler. Ensarın bu fedakârlığına “îsâr” denir."
+- from: 11
+  to: 17
+  text: Medine münafıkları Benî Nadîr'e, sürülürlerse birlikte çıkacaklarına, saldırıya uğrarlarsa yardım edeceklerine söz vermişlerdi. Âyetler bu sözün tutulmayacağını bildirir; nitekim öyle olmuştur. Allah'tan çok insanlardan korkan bu müttefikler, ancak surların arkasında savaşmayı göze alabilirler. Dışarıdan birlik içinde görünseler de kalpleri dağınık, aralarındaki çekişme şiddetlidir. Yakın geçmişte benzerlerinin başına gelenden de ders almamışlardır. Münafıkların tutumu, insanı inkâra kışkırtıp sonra ondan uzak olduğunu söyleyen şeytana benzetilir; sonunda aldatan da ona uyan da aynı cezayı paylaşır.
+- from: 18
+  to: 24
+  text: "Herkes “yarın” için, yani âhiret için ne hazırladığını gözden geçirmeye çağrılır. Allah'ı unutmanın sonucu, insanın kendini ve gerçek yararını unutmasıdır. Kur'an'ın ağırlığıyla parçalanacak dağ örneği, ondan etkilenmeyen kalplere bir uyarıdır. “Hüvallâhüllezî” diye bilinen son üç âyette esmâ-i hüsnâdan birçoğu sıralanır: Kuddûs her eksiklikten uzak, Selâm esenliğin kaynağı, Müheymin gözetip koruyan; Hâlik, Bâri ve Musavvir ise takdir eden, var eden ve biçim verendir. Bu âyetleri sabah ve akşam namazlarından sonra okumak yaygın bir gelenektir."

@@ -1,0 +1,6 @@
+- from: 1
+  to: 6
+  text: Buhârî ve Müslim'in rivayetine göre Hâtıb b. Ebû Beltea, Mekke'deki yakınlarını korumak umuduyla sefer hazırlığını Kureyş'e bildiren bir mektup göndermiş, mektup yolda ele geçirilmiş, Hz. Peygamber de onun mazeretini kabul etmişti. Bu olay üzerine müminler, kendilerini inançları yüzünden yurtlarından çıkaranlarla gizli dostluk kurmamaları için uyarılır; kıyamette akrabalık kimseyi kurtarmayacaktır. Şirkten açıkça uzaklaşan Hz. İbrâhim ve beraberindekiler örnek gösterilir; babası için af dileme sözü bunun dışında tutulur. Onların tevekkül ve bağışlanma duası müminlere de öğretilir.
+- from: 7
+  to: 13
+  text: Allah'ın bugünkü düşmanlığı sevgiye çevirebileceği umudu verilir. Yasaklanan dostluk, din yüzünden savaşan ve müminleri yurtlarından sürenlerle ilgilidir; böyle yapmayanlara iyilik ve adaletle davranmanın önünde engel yoktur. Hudeybiye'den sonra hicret eden kadınların samimiyetlerinin araştırılması, mümin iseler geri gönderilmemeleri istenir; sûrenin adı Mümtehine bu sınamadan gelir. Sona eren evliliklerde, karşı tarafın ödediği mehir bile gözetilir. Kadınların şirk, hırsızlık, zina, çocuk öldürme ve iftiradan uzak durma sözüyle yaptığı biat anlatılır; sûre başındaki uyarıyı yineleyerek biter.

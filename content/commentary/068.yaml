@@ -1,0 +1,6 @@
+- from: 1
+  to: 33
+  text: "İlk inen sûrelerden olan Kalem sûresi, kaleme ve yazıya yeminle Hz. Peygamber'e yöneltilen delilik iftirasını reddeder, onun yüce ahlâkına tanıklık eder. Taviz bekleyenlere ve zenginliğine güvenen, söz taşıyan, iyiliği engelleyen kimselere uymaması istenir. Ardından bahçe sahiplerinin kıssası gelir: Yoksullara pay vermemek için ürünü erkenden, gizlice toplamaya karar vermişler, fakat bahçelerini bir gecede mahvolmuş bulmuşlardır. İçlerindeki en sağduyulu kişinin hatırlatmasıyla haksızlıklarını kabul edip Rablerine yönelirler. Mekkeliler de servetleriyle aynı şekilde sınanmaktadır."
+- from: 34
+  to: 52
+  text: Allah'a teslim olanlarla suçluların aynı sonu paylaşacağını sananlara, ellerinde bir kitap, söz veya kefil bulunup bulunmadığı sorulur. Sağlıklıyken secdeden kaçınanlar, dehşet gününde isteseler de secde edemeyeceklerdir. Onlara tanınan süre “istidrâc”dır; yani nimet içinde, fark etmeden adım adım kötü sona yaklaşmalarıdır. Hz. Peygamber'e, Hz. Yûnus gibi acele etmeyip sabretmesi söylenir; o da sonunda ilâhî lutufla seçkin kılınmıştır. Halk arasında nazar âyeti diye bilinen 51. âyet, Kur'an'ı duyan inkârcıların Resûlullah'a yönelttiği kin dolu bakışları anlatır.
