@@ -68,6 +68,16 @@ function createCity(place: GeoName, labels: CityLabels, extraNames: ExtraNames =
   };
 }
 
+/** Of cities that the picker would label identically, keeps the first, which is the largest. */
+function removeDuplicateLabels(cities: City[]): City[] {
+  const citiesByLabel = new Map<string, City>();
+  for (const city of cities) {
+    const label = [city.name, city.region, city.country].join('/');
+    if (!citiesByLabel.has(label)) citiesByLabel.set(label, city);
+  }
+  return [...citiesByLabel.values()];
+}
+
 export function readCities(
   contentDirectory: string,
 ): Pick<CitiesPack, 'items' | 'countries' | 'timeZones'> {
@@ -75,7 +85,7 @@ export function readCities(
   const geoNames = readGeoNames();
   const turkishLabels = labelTurkishCities(geoNames);
   const extraNames = readExtraNames(path.join(directory, 'names.yaml'), geoNames);
-  const items = geoNames
+  const cities = geoNames
     .filter(
       (place) =>
         turkishLabels.has(place.id) || extraNames.has(place.id) || isMajorCityAbroad(place),
@@ -84,6 +94,7 @@ export function readCities(
       const labels = turkishLabels.get(place.id) ?? { name: place.name, region: place.region };
       return createCity(place, labels, extraNames.get(place.id));
     });
+  const items = removeDuplicateLabels(cities);
   const zoneNames = [...new Set(items.map(({ tz }) => tz))].sort();
   return {
     items,

@@ -1,4 +1,10 @@
 import type { BuiltPack } from '@/content/build/buildContent';
+import { CONTENT_DIRECTORY } from '@/content/build/sourceFiles';
+
+/** Lets a command work on a copy of content/. */
+export const CONTENT_DIRECTORY_OPTION = {
+  'content-directory': { type: 'string', default: CONTENT_DIRECTORY },
+} as const;
 
 /** Prints the packs that `build` wrote, or its error without a stack trace and with exit code 1. */
 export function runBuildCommand(build: () => BuiltPack[]): void {

@@ -1,3 +1,5 @@
+import type { components } from '@/lib/api/schema.generated';
+
 export const PACK_NAMES = [
   'quran',
   'quran-index',
@@ -200,19 +202,8 @@ export interface Packs {
   cities: CitiesPack;
 }
 
-export interface PackRevision {
-  version: number;
-  sha256: string;
-}
-
-/** `sha256` and `sizeBytes` describe the uncompressed file. */
-export interface ManifestEntry extends PackRevision {
-  name: string;
-  sizeBytes: number;
-}
-
-export interface Manifest {
-  packs: ManifestEntry[];
-}
+export type Manifest = components['schemas']['Manifest'];
+export type ManifestEntry = components['schemas']['ManifestEntry'];
+export type PackRevision = Pick<ManifestEntry, 'version' | 'sha256'>;
 
 export type ContentVersions = Record<PackName, number>;
