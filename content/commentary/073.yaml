@@ -1,0 +1,6 @@
+- from: 1
+  to: 19
+  text: Vahyin ilk döneminde inen sûre, Hz. Peygamber'e “müzzemmil”, yani örtüsüne bürünen diye seslenir. Üstleneceği ağır göreve hazırlık olarak geceleri kalkması ve Kur'an'ı “tertîl” ile, tane tane ve anlamını düşünerek okuması istenir. Gündüzün uğraşlarından uzak gece saatlerinde kalp ile dil daha kolay buluşur. Bütün gönlüyle Allah'a yönelmesi, incitici sözlere sabretmesi ve muhataplarından kırmadan uzaklaşması öğütlenir. Refah içindeki yalanlayıcılara Firavun'un sonu ve çocukların saçını ağartacak gün hatırlatılır; Rabbine giden yol ise dileyen herkese açıktır.
+- from: 20
+  to: 20
+  text: Sûrenin başındaki gece ibadeti emri, daha sonra inen bu uzun âyetle hafifletilir. Allah, Hz. Peygamber'in ve yanındakilerin gecenin büyük bölümünü ibadetle geçirdiğini de bunu sürdürmenin güçlüğünü de bilmektedir. Hastalar, geçim için yola çıkanlar ve Allah yolunda savaşanlar gözetilerek Kur'an'dan kolay geleni okumaları istenir. Rızık aramanın bu mazeretler arasında sayılması, çalışmaya verilen değeri gösterir. Namaz, zekât ve gönüllü harcama yine vurgulanır; önceden gönderilen her iyilik daha büyük bir karşılıkla bulunacaktır. Bütün bu amellerin ardından istiğfar emredilir.

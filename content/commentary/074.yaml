@@ -1,0 +1,6 @@
+- from: 1
+  to: 31
+  text: Sahih rivayetlere göre ilk âyetler, vahye verilen aranın ardından Cebrâil'i yeniden görüp örtüsüne bürünen Hz. Peygamber'e inmiştir; “müddessir” bu hâli anlatır. Ondan kalkıp uyarması, Rabbini yüceltmesi, temiz olması, iyiliğini başa kakmaması ve sabretmesi istenir. Ardından, uzun uzun hesap yaptıktan sonra kibrine yenilip Kur'an'a sihir diyen zengin bir inkârcı tasvir edilir; kaynaklar onun Velîd b. Mugīre olduğunu belirtir. Atılacağı “Sekar” ateşinin on dokuz görevlisi meleklerdir. Bu sayı inkârcılar için bir sınavdır; Allah'ın ordularını yalnız kendisi bilir.
+- from: 32
+  to: 56
+  text: 'Aya, çekilen geceye ve ağaran sabaha yeminle uyarının ciddiyeti bildirilir; iyilikte ilerlemek de geri kalmak da insanın önündedir. Herkes kazandığına karşılık rehindir. Cennettekilerin sorusu üzerine suçlular, kendilerini ateşe getiren dört şeyi sayar: namaz kılmamak, yoksulu doyurmamak, bâtıla dalanlara katılmak ve hesabı yalanlamak. Burada “yakīn” ölüm anlamındadır. Öğütten kaçışları, aslandan ürken yaban eşeklerine benzetilir; kendilerine özel sayfalar istemelerinin ardında âhiret kaygısı taşımamaları vardır. Sûre, sakınılmaya lâyık olanın da bağışlayanın da Allah olduğunu bildirerek biter.'

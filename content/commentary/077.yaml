@@ -1,0 +1,6 @@
+- from: 1
+  to: 40
+  text: 'Sûreye adını veren “mürselât”, gönderilenler demektir; melekler veya rüzgârlar olarak açıklanmıştır. Yeminlerin ardından yıldızların söneceği, dağların savrulacağı ve elçilerin şahitlik için toplanacağı hüküm günü haber verilir. Üç delil sunulur: önceki toplumların sonu, insanın rahimde ölçüyle yaratılması ve dirileri de ölüleri de barındıran yeryüzü. Yalanlayanlar, serinletmeyen bir duman gölgesine ve dev kıvılcımlar saçan ateşe gönderilir; ne mazeretleri ne hileleri kalır. Sûre boyunca on kez yinelenen uyarı, her delilin ve sahnenin ardından inkârın sonucunu hatırlatır.'
+- from: 41
+  to: 50
+  text: "Cehennemin serinletmeyen gölgesine karşılık takvâ sahipleri gerçek gölgeliklerde, pınarlar ve diledikleri meyveler arasındadır. Yeme çağrısı burada iki kez, iki ayrı anlamda geçer: İyilere, yaptıklarının ödülü olan bir ikram olarak; suçlulara ise dünyadaki kısa yararlanmanın biteceğini bildiren bir uyarı olarak. Onların belirgin tavrı, rükûa, yani Allah'ın önünde eğilmeye çağrıldıklarında direnmeleridir. Sûrenin son sorusu, Kur'an'ın açıklamalarından sonra ortada bir delil eksikliği kalmadığını anlatır; bu söze inanmayanı ikna edecek daha güçlü bir söz yoktur."

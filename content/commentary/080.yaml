@@ -1,0 +1,3 @@
+- from: 1
+  to: 42
+  text: "Hz. Peygamber Kureyş'in ileri gelenlerine İslâm'ı anlatırken, görme engelli sahâbî Abdullah b. Ümmü Mektûm gelip bilgi istemiş, o da sözünün kesilmesinden hoşlanmamıştı. “Yüzünü ekşitti” anlamındaki Abese sûresi bunun üzerine onu uyarır: Arınmak isteyen kişi, kendini ihtiyaçsız gören nüfuzludan daha çok ilgiye lâyıktır. Kur'an herkese açık, değerli bir öğüttür. Ardından nankör insan, kendi yaratılışına ve sofrasındaki yiyeceğin yetişmesine bakmaya çağrılır. Kıyamette herkes kendi derdiyle en yakınından kaçacak; kimi yüzler sevinçle parlayacak, kimi karanlığa bürünecektir."

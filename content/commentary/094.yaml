@@ -1,0 +1,3 @@
+- from: 1
+  to: 8
+  text: "İnşirâh sûresi, Duhâ'daki teselliyi sürdürerek Hz. Peygamber'e üç lutfu hatırlatır: Göğsü açılmış, ağır yükü hafifletilmiş, adı yüceltilmiştir. Göğsün açılması, kalbin vahyi taşıyacak genişliğe ve huzura kavuşmasını anlatır; adının ezanda ve şehâdette anılması da yüceltilişinin örneklerinden sayılır. İki kez yinelenen müjde, kolaylığın zorlukla beraber bulunduğunu bildirir; sıkıntının içinde bile bir çıkış hazırlanmaktadır. Bu güven insanı gevşekliğe götürmemelidir: Resûlullah'tan bir işi tamamlayınca yeniden gayrete koyulması, isteğini ve umudunu yalnız Rabbine yöneltmesi istenir."

@@ -1,0 +1,3 @@
+- from: 1
+  to: 8
+  text: "“Beyyine”, açık delil demektir; burada tertemiz sayfaları okuyan Hz. Peygamber'i ifade eder. Ehl-i kitaptan ve müşriklerden inkâr edenlerin yerleşik inançlarından ayrılması böyle bir delili gerektiriyordu; ne var ki kitap verilenler, delil geldikten sonra ayrılığa düşmüştür. Oysa istenen, bütün vahiylerin ortak özüdür: “hanîf” olarak, yani şirkten uzak durup Allah'a yönelerek ihlâsla kulluk etmek, namaz kılmak ve zekât vermek. Delili reddedenler yaratılmışların en kötüsü, inanıp iyilik yapanlar en hayırlısı olarak nitelenir; bu iyilerin en büyük ödülü Allah'ın rızâsıdır."

@@ -1,0 +1,3 @@
+- from: 1
+  to: 8
+  text: “Tekâsür”, mal, evlât ve taraftar çokluğuyla övünme yarışıdır. Kabirleri ziyaret ifadesi, bu yarışın ölünceye kadar sürmesi veya ölülerin bile övünmek için sayılması şeklinde anlaşılmıştır. Tekrarlanan uyarılar, oyalanan insanı uyandırmayı amaçlar. “İlme'l-yakīn” kesin bilgiyle bilmek, “ayne'l-yakīn” gözüyle görerek bilmektir; bugün ilkine kulak vermeyen, yarın cehennemi karşısında görecektir. Sonunda herkes nimetlerden sorguya çekilir. Müslim'in rivayetine göre Hz. Peygamber, açken kendilerine ikram edilen bir yemeğin ardından arkadaşlarına bu nimetten de sorulacaklarını hatırlatmıştır.

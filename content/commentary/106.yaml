@@ -1,0 +1,3 @@
+- from: 1
+  to: 4
+  text: "Tarıma elverişsiz Mekke'de yaşayan Kureyş kabilesi, geçimini kışın Yemen'e, yazın Suriye'ye giden kervanlarla sağlıyordu. Kâbe'nin komşusu olmanın verdiği saygınlık sayesinde, başkalarının yağmadan korktuğu yollarda güvenle dolaşıyorlardı. “Îlâf”, bu yolculuklara alışmalarını ve onları mümkün kılan uzlaşmayı anlatır. Kâbe'nin korunmasını konu alan Fîl sûresinin ardından burada nimetin gereği hatırlatılır: İtibarlarını borçlu oldukları evin Rabbine kulluk etmelidirler. Anılan iki lutuf, yani açlıktan kurtulmak ve korkudan emin olmak, her toplumun şükretmesi gereken temel nimetlerdir."

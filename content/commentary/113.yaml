@@ -1,0 +1,3 @@
+- from: 1
+  to: 5
+  text: "“Felak”, karanlığın yarılmasıyla beliren sabahtır. Sûre, geceyi aydınlığa çeviren Rabbe önce bütün yaratılmışların kötülüğünden sığınmayı öğretir; ardından insanın fark edip önlem almakta zorlandığı üç tehlikeyi anar: çöken karanlık, düğümlere üfleyen büyücüler ve kıskançlığını harekete geçiren hasetçi. Haset, başkasındaki nimetin yok olmasını istemektir. Bu korkular karşısında başvurulacak yer, hepsine gücü yeten Allah'tır. Felak ile Nâs, “Muavvizeteyn”, yani iki sığınma sûresi diye anılır. Buhârî'nin rivayetine göre Hz. Peygamber, yatmadan önce bunları İhlâs sûresiyle birlikte okurdu."
