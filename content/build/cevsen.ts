@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import Joi from 'joi';
@@ -41,10 +40,10 @@ export function readCevsen(contentDirectory: string): Pick<CevsenPack, 'items' |
     path.join(directory, 'refrains.yaml'),
     refrainsSchema,
   );
-  const closingPath = path.join(directory, 'closing.yaml');
-  const closingLines = existsSync(closingPath)
-    ? readYamlFile<{ lines: LineSource[] }>(closingPath, closingSchema).lines
-    : [];
+  const closing = readYamlFile<{ lines: LineSource[] }>(
+    path.join(directory, 'closing.yaml'),
+    closingSchema,
+  );
   const items = listYamlFiles(path.join(directory, 'sections')).map((filePath) => {
     const { opening, invocations, refrain } = readYamlFile<SectionSource>(filePath, sectionSchema);
     return {
@@ -54,5 +53,5 @@ export function readCevsen(contentDirectory: string): Pick<CevsenPack, 'items' |
       refrain: convertLine(refrains[refrain]),
     };
   });
-  return { items, closing: closingLines.map(convertLine) };
+  return { items, closing: closing.lines.map(convertLine) };
 }

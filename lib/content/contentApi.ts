@@ -1,4 +1,4 @@
-import axios from 'axios';
+import { create as createAxiosClient } from 'axios';
 import Joi from 'joi';
 
 import { positiveIntegerSchema, STRICT_VALIDATION } from '@/lib/content/packSchemas';
@@ -26,7 +26,7 @@ export interface ContentApi {
 
 /** Has a client of its own, apart from the room API's, so that no request carries an identity. */
 export function createContentApi(serverUrl: string): ContentApi {
-  const client = axios.create({ baseURL: serverUrl, withCredentials: false });
+  const client = createAxiosClient({ baseURL: serverUrl, withCredentials: false });
   return {
     fetchManifest: async () => {
       const { data } = await client.get('/content/manifest', { timeout: MANIFEST_TIMEOUT_MS });

@@ -1,18 +1,26 @@
 import { Asset } from 'expo-asset';
 
+import cevsenAssetId from '@/content/packs/cevsen.pack';
+import citiesAssetId from '@/content/packs/cities.pack';
+import commentaryTrAssetId from '@/content/packs/commentary-tr.pack';
+import duasAssetId from '@/content/packs/duas.pack';
+import quranAssetId from '@/content/packs/quran.pack';
+import quranIndexAssetId from '@/content/packs/quran-index.pack';
+import reflectionsAssetId from '@/content/packs/reflections.pack';
+import translationEnAssetId from '@/content/packs/translation-en.pack';
+import translationTrAssetId from '@/content/packs/translation-tr.pack';
 import type { PackName } from '@/lib/content/types';
 
-// Metro treats `.pack` files as assets, so each `require` yields an id and parses nothing.
 const PACK_ASSET_IDS: Record<PackName, number> = {
-  quran: require('@/content/packs/quran.pack'),
-  'quran-index': require('@/content/packs/quran-index.pack'),
-  'translation-tr': require('@/content/packs/translation-tr.pack'),
-  'translation-en': require('@/content/packs/translation-en.pack'),
-  'commentary-tr': require('@/content/packs/commentary-tr.pack'),
-  cevsen: require('@/content/packs/cevsen.pack'),
-  duas: require('@/content/packs/duas.pack'),
-  reflections: require('@/content/packs/reflections.pack'),
-  cities: require('@/content/packs/cities.pack'),
+  quran: quranAssetId,
+  'quran-index': quranIndexAssetId,
+  'translation-tr': translationTrAssetId,
+  'translation-en': translationEnAssetId,
+  'commentary-tr': commentaryTrAssetId,
+  cevsen: cevsenAssetId,
+  duas: duasAssetId,
+  reflections: reflectionsAssetId,
+  cities: citiesAssetId,
 };
 
 /** Android keeps assets inside the APK, and `downloadAsync` copies one to a readable file. */
