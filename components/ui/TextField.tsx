@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
+
+import { InputBox } from '@/components/ui/InputBox';
+import { Overline } from '@/components/ui/Overline';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+
+interface Props extends TextInputProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+export const TextField = ({ label, hint, error, ...inputProps }: Props): ReactElement => (
+  <View style={styles.field}>
+    <Overline aria-hidden style={styles.caption}>
+      {label}
+    </Overline>
+    <InputBox aria-label={label} hasError={Boolean(error)} {...inputProps} />
+    {error ? (
+      <Text role="alert" variant="subhead" color="danger" style={styles.caption}>
+        {error}
+      </Text>
+    ) : null}
+    {hint && !error ? (
+      <Text variant="footnote" color="textSecondary" style={styles.caption}>
+        {hint}
+      </Text>
+    ) : null}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  caption: { paddingHorizontal: spacing.xs },
+});

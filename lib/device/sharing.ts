@@ -1,0 +1,5 @@
+export interface Sharing {
+  /** Opens the system's share sheet. */
+  shareText(text: string): Promise<void>;
+  copyText(text: string): Promise<void>;
+}
