@@ -1,20 +1,10 @@
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
-import { isErrorBody, isRoomList, isRoomState, isZikirDeltaResult } from '@/lib/api/responseGuards';
+import { isRoomList, isRoomState, isZikirDeltaResult } from '@/lib/api/responseGuards';
 import { REQUEST_TIMEOUT_MS, type RoomApi, type ServerAccess } from '@/lib/api/roomApi';
 import { RoomError } from '@/lib/api/roomError';
+import { toRoomError } from '@/lib/api/toRoomError';
 import { getWriteRoute } from '@/lib/api/writeRoutes';
-
-const toRoomError = ({ status, data, headers }: AxiosResponse<unknown>): RoomError => {
-  if (status < 400 || !isErrorBody(data)) {
-    return new RoomError('unreachable', `Response with status ${status} has an unknown body`);
-  }
-  const retryAfterSeconds = Number(headers['retry-after']);
-  return new RoomError(data.code, data.message, {
-    field: data.field,
-    retryAfterMs: retryAfterSeconds > 0 ? retryAfterSeconds * 1000 : undefined,
-  });
-};
 
 export const createHttpRoomApi = ({ serverUrl, getParticipantId }: ServerAccess): RoomApi => {
   const client = axios.create({
