@@ -1,5 +1,6 @@
 import Joi from 'joi';
 
+import { getNicknameKey } from '@/lib/rooms/members';
 import { parseCount } from '@/lib/rooms/parseCount';
 import { normalizeRoomCode, parseRoomCode, ROOM_CODE_LENGTH } from '@/lib/rooms/roomCode';
 
@@ -29,8 +30,8 @@ export type FieldErrorId =
   | 'codeWrongLength'
   | 'codeInvalidCharacter';
 
-/** Control characters other than white space, and halves of a surrogate pair. */
-const INVALID_CHARACTER_PATTERN = /(?!\s)[\p{Cc}\p{Cs}]/u;
+/** Control characters other than tab and line breaks, and halves of a surrogate pair. */
+const INVALID_CHARACTER_PATTERN = /(?![\t\n\r])[\p{Cc}\p{Cs}]/u;
 
 export const countCodePoints = (text: string): number => [...text].length;
 
@@ -56,9 +57,11 @@ const limitLength =
     return length > max ? createError(helpers, tooLongId) : text;
   };
 
-export const nicknameSchema = createRequiredString('nicknameTooShort').custom(
-  limitLength(FIELD_LIMITS.nickname, 'nicknameTooLong', 'nicknameTooShort'),
-);
+export const nicknameSchema = createRequiredString('nicknameTooShort')
+  .custom(limitLength(FIELD_LIMITS.nickname, 'nicknameTooLong', 'nicknameTooShort'))
+  .custom((text: string, helpers) =>
+    getNicknameKey(text) === '' ? createError(helpers, 'nicknameTooShort') : text,
+  );
 
 export const titleSchema = createRequiredString('titleRequired').custom(
   limitLength(FIELD_LIMITS.title, 'titleTooLong'),
