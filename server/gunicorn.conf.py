@@ -32,7 +32,6 @@ def on_starting(server: Any) -> None:
 def post_worker_init(worker: Any) -> None:
     import gevent
 
-    from halka.logs import configure_logging
     from halka.realtime.sockets import close_sockets
 
     def close_sockets_on_shutdown() -> None:
@@ -41,5 +40,4 @@ def post_worker_init(worker: Any) -> None:
             gevent.sleep(0.1)
         close_sockets()
 
-    configure_logging()
     gevent.spawn(close_sockets_on_shutdown)

@@ -16,6 +16,8 @@ from halka.logs import logger
 from halka.schemas.requests import RoomReferenceSchema
 from halka.schemas.responses import ErrorSchema, RoomChangesSchema, SubscriptionResultSchema
 
+MAX_BODY_BYTES = 16 * 1024
+
 ERROR_CODES_BY_STATUS: dict[int | None, ErrorCode] = {
     400: ErrorCode.VALIDATION_FAILED,
     404: ErrorCode.NOT_FOUND,
@@ -27,9 +29,14 @@ ERROR_CODES_BY_STATUS: dict[int | None, ErrorCode] = {
 
 class StrictJsonParser(FlaskParser):
     def load_json(self, req: Request, schema: Schema) -> Any:
+        # Werkzeug truncates a chunked body at its limit; one more byte reveals the excess.
+        req.max_content_length = MAX_BODY_BYTES + 1
+        body = req.get_data()
+        if len(body) > MAX_BODY_BYTES:
+            raise ApiError(ErrorCode.PAYLOAD_TOO_LARGE)
         # The stock parser lets the errors for a 5,000-digit number or deep nesting become a 500.
         try:
-            return json.loads(req.get_data())
+            return json.loads(body)
         except (ValueError, RecursionError):
             raise InvalidFieldError("body", "Must be a valid JSON object.") from None
 

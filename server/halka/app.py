@@ -9,16 +9,16 @@ from flask.json.provider import DefaultJSONProvider
 from flask_cors import CORS
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from halka import content, health
+from halka import content, health, invites
 from halka.api import create_api
 from halka.commands import purge_rooms
 from halka.config import Settings, read_settings
 from halka.database import init_database
+from halka.logs import configure_logging
 from halka.rate_limits import init_rate_limits
 from halka.realtime.sockets import init_sockets
 from halka.rooms import routes
 
-MAX_BODY_BYTES = 16 * 1024
 
 
 class UnsortedJsonProvider(DefaultJSONProvider):
@@ -37,8 +37,9 @@ def disable_websocket_compression(application: WSGIApplication) -> WSGIApplicati
 
 def create_app(settings: Settings | None = None) -> Flask:
     settings = settings or read_settings(os.environ)
+    configure_logging()
     app = Flask("halka")
-    app.config.update(SETTINGS=settings, MAX_CONTENT_LENGTH=MAX_BODY_BYTES)
+    app.config["SETTINGS"] = settings
     app.json = UnsortedJsonProvider(app)
 
     init_database(app, settings)
@@ -56,6 +57,7 @@ def create_app(settings: Settings | None = None) -> Flask:
     api.register_blueprint(routes.blueprint)
     api.register_blueprint(content.blueprint)
     api.register_blueprint(health.blueprint)
+    app.register_blueprint(invites.blueprint)
     app.cli.add_command(purge_rooms)
 
     proxy_count = settings.trusted_proxy_count

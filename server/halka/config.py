@@ -7,6 +7,7 @@ from pathlib import Path
 import limits
 from flask import current_app
 from sqlalchemy import URL, make_url
+from sqlalchemy.exc import ArgumentError
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
 DEFAULT_CONTENT_DIRECTORY = SERVER_DIRECTORY.parent / "content" / "packs"
@@ -30,11 +31,8 @@ class Settings:
 def read_settings(environment: Mapping[str, str]) -> Settings:
     """Parse the settings. An empty variable counts as unset."""
     values = {name: value for name, value in environment.items() if value}
-    if "DATABASE_URL" not in values:
-        raise SystemExit("Set DATABASE_URL, for example postgresql://localhost/halka.")
     return Settings(
-        # Hosting providers issue postgres:// URLs, a scheme that SQLAlchemy refuses.
-        database_url=make_url(values["DATABASE_URL"]).set(drivername="postgresql+psycopg"),
+        database_url=parse_database_url(values.get("DATABASE_URL", "")),
         database_pool_size=parse_integer(values, "DATABASE_POOL_SIZE", default=8, minimum=1),
         redis_url=values.get("REDIS_URL"),
         content_directory=Path(values.get("CONTENT_DIRECTORY", DEFAULT_CONTENT_DIRECTORY)),
@@ -49,6 +47,14 @@ def read_settings(environment: Mapping[str, str]) -> Settings:
         room_creation_limit=parse_limit(values, "ROOM_CREATION_LIMIT", default="60 per hour"),
         failed_join_limit=parse_limit(values, "FAILED_JOIN_LIMIT", default="100 per 10 minutes"),
     )
+
+
+def parse_database_url(text: str) -> URL:
+    try:
+        # Hosting providers issue postgres:// URLs, a scheme that SQLAlchemy refuses.
+        return make_url(text).set(drivername="postgresql+psycopg")
+    except (ArgumentError, ValueError):
+        raise SystemExit("Set DATABASE_URL to a URL like postgresql://localhost/halka.") from None
 
 
 def parse_integer(values: Mapping[str, str], name: str, default: int, minimum: int) -> int:

@@ -20,7 +20,19 @@ class RedactingFormatter(logging.Formatter):
         return f"Traceback (most recent call last):\n{frames}{type(error).__name__}"
 
 
+def redact_invalid_request(record: logging.LogRecord) -> bool:
+    """gunicorn quotes a malformed header, which can hold the participantId."""
+    if record.getMessage().startswith("Invalid request"):
+        record.msg, record.args = "Refused a malformed HTTP request", ()
+    return True
+
+
 def configure_logging() -> None:
-    handler = logging.StreamHandler()
-    handler.setFormatter(RedactingFormatter("[%(asctime)s] [%(levelname)s] %(name)s: %(message)s"))
-    logging.basicConfig(handlers=[handler], level=logging.WARNING)
+    logging.basicConfig(level=logging.WARNING)
+    gunicorn_logger = logging.getLogger("gunicorn.error")
+    gunicorn_logger.addFilter(redact_invalid_request)
+    formatter = RedactingFormatter(
+        "[%(asctime)s] [%(process)d] [%(levelname)s] %(message)s", "%Y-%m-%d %H:%M:%S %z"
+    )
+    for handler in (*logging.root.handlers, *gunicorn_logger.handlers):
+        handler.setFormatter(formatter)

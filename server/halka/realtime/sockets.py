@@ -93,7 +93,7 @@ def is_origin_allowed(settings: Settings, origin: str | None, environ: WSGIEnvir
 
 
 def close_sockets() -> None:
-    """Close the transports, after which clients reconnect. A Socket.IO disconnect would be final."""
+    """Close the transports, so that clients reconnect. A Socket.IO disconnect would be final."""
     engine = socketio.server.eio
     for socket_id in list(engine.sockets):
         gevent.spawn(engine.disconnect, socket_id)
@@ -115,4 +115,6 @@ def init_sockets(app: Flask, settings: Settings) -> None:
         cors_allowed_origins=partial(is_origin_allowed, settings),
         max_http_buffer_size=MAX_MESSAGE_BYTES,
         manage_session=False,
+        logger=logger,
+        engineio_logger=logger,
     )

@@ -2,7 +2,7 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, func, select, update
+from sqlalchemy import Text, bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from halka.database import begin_transaction
@@ -34,7 +34,7 @@ from halka.tables import member, room, zikir_share
 
 LOCK_ROOM_BY_CODE = INCREMENT_REVISION.where(room.c.code == bindparam("room_code"))
 
-NICKNAME_KEY = bindparam("new_nickname_key")
+NICKNAME_KEY = bindparam("new_nickname_key", type_=Text)
 COUNT_ACTIVE_MEMBERS = select(
     func.count(), func.count().filter(member.c.nickname_key == NICKNAME_KEY)
 ).where(member.c.room_id == ROOM_ID, IS_ACTIVE)

@@ -54,7 +54,7 @@ class LockedRoom:
     connection: Connection
     room: Room
 
-    def execute(self, statement: Executable, **parameters: Any) -> CursorResult[Any]:
+    def execute(self, statement: Executable, **parameters: Any) -> CursorResult[*tuple[Any, ...]]:
         """Execute `statement` with ROOM_ID and NEW_REVISION bound."""
         return self.connection.execute(
             statement, {"room": self.room.id, "new_revision": self.room.revision, **parameters}

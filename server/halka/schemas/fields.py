@@ -13,8 +13,8 @@ from halka.rooms import rules
 
 MAX_SAFE_INTEGER = 2**53 - 1
 
-# Control characters other than tab and line breaks, and surrogates, which UTF-8 cannot encode.
-FORBIDDEN_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f\ud800-\udfff]")
+# Control characters other than white space, and surrogates, which UTF-8 cannot encode.
+FORBIDDEN_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1f\x7f-\x9f\ud800-\udfff]")
 
 
 class CamelCaseSchema(Schema):
@@ -29,7 +29,7 @@ class RequestSchema(CamelCaseSchema):
     """Reports the first invalid field as an InvalidFieldError."""
 
     def handle_error(self, error: ValidationError, data: Any, **kwargs: Any) -> None:
-        field, reasons = next(iter(error.normalized_messages().items()))
+        field, reasons = next(iter(error.messages_dict.items()))
         while isinstance(reasons, Mapping):
             reasons = next(iter(reasons.values()))
         raise InvalidFieldError("body" if field == "_schema" else field, reasons[0])
