@@ -1,0 +1,10 @@
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { MonthTimetable } from '@/components/prayer/MonthTimetable';
+import { usePrayerStatus } from '@/hooks/prayer/usePrayerStatus';
+
+export default function MonthScreen(): ReactElement {
+  const status = usePrayerStatus();
+  return status ? <MonthTimetable status={status} /> : <Redirect href="/adhan" />;
+}
