@@ -122,6 +122,14 @@ it('sliceWords keeps a pause mark without counting it', () => {
 });
 
 it.each([
+  ['removes an initial shadda before its vowel', 'ر\u0651\u064eب', 'ر\u064eب'],
+  ['removes an initial shadda after its vowel', 'ر\u064e\u0651ب', 'ر\u064eب'],
+  ['keeps the shadda of a later letter', 'ر\u064eب\u0651\u0650', 'ر\u064eب\u0651\u0650'],
+])('sliceWords %s', (_, word, expectedWord) => {
+  expect(sliceWords(`قل ${word}`, [2, 2])).toBe(expectedWord);
+});
+
+it.each([
   ['aaabbc', 'abcaba'],
   ['bcaaa', 'abaca'],
   ['aaab', 'abaa'],

@@ -51,6 +51,14 @@ export function resolvePassage(quran: QuranTexts, reference: string): Passage {
   };
 }
 
+/**
+ * The mushaf doubles the first letter of a word when the preceding word assimilates into it.
+ * An excerpt omits that preceding word, so the shadda no longer applies.
+ */
+function removeInitialShadda(arabic: string): string {
+  return arabic.replace(/^(\p{Lo}\p{M}*?)\u0651/u, '$1');
+}
+
 /** Words `first` to `last`, from 1 and inclusive. Pause marks between them stay, uncounted. */
 export function sliceWords(arabic: string, [first, last]: [number, number]): string {
   const tokens = arabic.split(' ');
@@ -60,5 +68,5 @@ export function sliceWords(arabic: string, [first, last]: [number, number]): str
   if (firstIndex === undefined || lastIndex === undefined || last < first) {
     throw new Error(`words [${first}, ${last}] is not a range within 1-${wordIndexes.length}`);
   }
-  return tokens.slice(firstIndex, lastIndex + 1).join(' ');
+  return removeInitialShadda(tokens.slice(firstIndex, lastIndex + 1).join(' '));
 }

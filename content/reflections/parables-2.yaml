@@ -19,7 +19,7 @@
     tr: Demir yiyen fareler
     en: The mice that ate iron
   text:
-    tr: 'Bir tüccar yola çıkarken demirlerini arkadaşına emanet etti. Döndüğünde arkadaşı, “Onları fareler yedi” dedi. Tüccar inanmış göründü, çıkarken de adamın oğlunu yanına alıp sakladı. Çocuğunu arayan babaya, “Bir doğanın onu kapıp götürdüğünü gördüm” dedi. Adam, “Doğan çocuk kaldırır mı?” diye bağırınca cevap verdi: “Farelerin demir yediği yerde doğan fil bile kaldırır.” Adam suçunu itiraf etti, demirlerin bedelini ödedi ve oğluna kavuştu.'
+    tr: 'Bir tüccar yola çıkarken demirlerini arkadaşına emanet etti. Döndüğünde arkadaşı, “Onları fareler yedi” dedi. Tüccar inanmış göründü, çıkarken de adamın oğlunu yanına alıp sakladı. Çocuğunu arayan babaya, “Bir şahinin onu kapıp götürdüğünü gördüm” dedi. Adam, “Şahin hiç çocuk kaldırabilir mi?” diye bağırınca cevap verdi: “Farelerin demir yediği yerde şahin fil bile kaldırır.” Adam suçunu itiraf etti, demirlerin bedelini ödedi ve oğluna kavuştu.'
     en: A merchant left his iron with a friend while he travelled. On his return the friend said, “The mice ate it.” The merchant pretended to believe him, then hid the man's son. “I saw a falcon carry off a boy,” he told the searching father. “No falcon can lift a child!” cried the man. “Where mice eat iron,” said the merchant, “a falcon could lift an elephant.” The man confessed, paid for the iron and had his son back.
   source:
     tr: Kelîle ve Dimne

@@ -22,7 +22,7 @@ invocations:
     en: O Self-Sufficient One
   - arabic: يَا مَلِيُّ
     transliteration: Yâ Meliyy
-    tr: Ey varlığı tükenmeyen
+    tr: Ey zenginliği tükenmeyen
     en: O You whose wealth never runs out
   - arabic: يَا زَكِيُّ
     transliteration: Yâ Zekiyy

@@ -35,8 +35,8 @@ invocations:
     transliteration: Yâ münzile'l-berakât
     tr: Ey bereketleri indiren
     en: O You who send down blessings
-  - arabic: يَا شَدِيدَ النَّقِمَاتِ
-    transliteration: Yâ şedîde'n-nekımât
+  - arabic: يَا شَدِيدَ النَّقَمَاتِ
+    transliteration: Yâ şedîde'n-nekamât
     tr: Ey cezaları çetin olan
     en: O You who are severe in retribution
 refrain: hallisna

@@ -35,8 +35,8 @@ invocations:
     transliteration: Yâ sameden lâ yut'am
     tr: Ey doyurulmaya muhtaç olmayan Samed
     en: O Eternal Refuge who is never fed
-  - arabic: يَا قَوِيًّا لَا يَضْعُفُ
-    transliteration: Yâ kaviyyen lâ yad'uf
-    tr: Ey hiç zayıf düşmeyen Kavî
-    en: O Strong One who never weakens
+  - arabic: يَا قَوِيًّا لَا يُضْعَفُ
+    transliteration: Yâ kaviyyen lâ yud'af
+    tr: Ey asla zayıf düşürülemeyen Kavî
+    en: O Strong One who cannot be weakened
 refrain: ecirna

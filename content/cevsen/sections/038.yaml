@@ -19,8 +19,8 @@ invocations:
     transliteration: Yâ men lâ maksade illâ ileyh
     tr: Ey kendisinden başka varılacak gaye olmayan
     en: O You who alone are the goal
-  - arabic: يَا مَنْ لَا مَنْجَى إِلَّا إِلَيْهِ
-    transliteration: Yâ men lâ mencâ illâ ileyh
+  - arabic: يَا مَنْ لَا مَنْجَأَ إِلَّا إِلَيْهِ
+    transliteration: Yâ men lâ mencee illâ ileyh
     tr: Ey kendisinden başka kurtuluş yeri olmayan
     en: O You with whom alone is deliverance
   - arabic: يَا مَنْ لَا يُرْغَبُ إِلَّا إِلَيْهِ

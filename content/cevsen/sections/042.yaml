@@ -19,8 +19,8 @@ invocations:
     transliteration: Yâ men hüve fi'l-kubûri izzetüh
     tr: Ey kabirlerde izzeti görünen
     en: O You whose might is seen in the graves
-  - arabic: يَا مَنْ هُوَ فِي الْقِيَامَةِ مُلْكَتُهُ
-    transliteration: Yâ men hüve fi'l-kıyâmeti mülketüh
+  - arabic: يَا مَنْ هُوَ فِي الْقِيَامَةِ مِلْكَتُهُ
+    transliteration: Yâ men hüve fi'l-kıyâmeti milketüh
     tr: Ey kıyamette hükümranlığı görünen
     en: O You whose rule is seen at the Resurrection
   - arabic: يَا مَنْ هُوَ فِي الْحِسَابِ هَيْبَتُهُ

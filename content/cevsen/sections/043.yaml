@@ -25,7 +25,7 @@ invocations:
     en: O You in whom wrongdoers place their hope
   - arabic: يَا مَنْ هُوَ يَسْتَأْنِسُ بِهِ الْمُرِيدُونَ
     transliteration: Yâ men hüve yeste'nisü bihi'l-mürîdûn
-    tr: Ey kendisini dileyenlerin yakınlığıyla avunduğu
+    tr: Ey dileyenlerin kendisinde dostluk bulduğu
     en: O You in whom seekers find companionship
   - arabic: يَا مَنْ هُوَ يَفْتَخِرُ بِهِ الْمُحْسِنُونَ
     transliteration: Yâ men hüve yeftehıru bihi'l-muhsinûn

@@ -26,7 +26,7 @@ invocations:
   - arabic: يَا مُغْنِيَ مَنِ اسْتَغْنَاهُ
     transliteration: Yâ muğniye meni'stağnâh
     tr: Ey zenginlik dileyeni zengin eden
-    en: O Enricher of those who ask You for enough
+    en: O Enricher of those who ask You for sufficiency
   - arabic: يَا مُوفِيَ مَنِ اسْتَوْفَاهُ
     transliteration: Yâ mûfiye meni'stevfâh
     tr: Ey tamamını dileyene eksiksiz veren

@@ -25,7 +25,7 @@ invocations:
     en: O You who made the day for livelihood
   - arabic: يَا مَنْ جَعَلَ النَّوْمَ سُبَاتًا
     transliteration: Yâ men ceale'n-nevme sübâtâ
-    tr: Ey uykuyu dinlenme yapan
+    tr: Ey uykuyu dinlenme vesilesi kılan
     en: O You who made sleep for rest
   - arabic: يَا مَنْ جَعَلَ السَّمَاءَ بِنَاءً
     transliteration: Yâ men ceale's-semâe binââ

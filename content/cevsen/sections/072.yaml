@@ -7,7 +7,7 @@ invocations:
   - arabic: يَا مُبْدِئُ
     transliteration: Yâ Mübdi'
     tr: Ey ilk defa yaratan
-    en: O Beginner of creation
+    en: O You who begin creation
   - arabic: يَا مُعِيدُ
     transliteration: Yâ Muîd
     tr: Ey yeniden yaratan

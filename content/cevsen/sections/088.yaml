@@ -4,10 +4,10 @@ opening:
   tr: Ve isimlerinle Senden diliyorum
   en: And I ask You by Your names
 invocations:
-  - arabic: يَا مُكَرِّمُ
-    transliteration: Yâ Mükerrim
-    tr: Ey şerefli kılan
-    en: O Giver of dignity
+  - arabic: يَا مُكْرِمُ
+    transliteration: Yâ Mükrim
+    tr: Ey ikram eden
+    en: O Generous Giver
   - arabic: يَا مُعَظِّمُ
     transliteration: Yâ Muazzım
     tr: Ey yücelten

@@ -1,6 +1,6 @@
 invocations:
-  - arabic: يَا مَنْ لَا يَشْغَلُهُ سَمْعٌ عَنْ سَمْعٍ
-    transliteration: Yâ men lâ yeşğalühû sem'un an sem'
+  - arabic: يَا مَنْ لَا يُشْغِلُهُ سَمْعٌ عَنْ سَمْعٍ
+    transliteration: Yâ men lâ yüşğilühû sem'un an sem'
     tr: Ey bir sesi işitmesi diğerini işitmesine engel olmayan
     en: O You whom hearing one does not distract from hearing another
   - arabic: يَا مَنْ لَا يَمْنَعُهُ فِعْلٌ عَنْ فِعْلٍ
