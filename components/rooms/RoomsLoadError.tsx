@@ -15,7 +15,7 @@ export const RoomsLoadError = (): ReactElement => {
       title={t('rooms.list.failedTitle')}
       message={t('rooms.list.failedMessage')}
     >
-      <Button label={t('common.retry')} onPress={roomSync.refresh} />
+      <Button label={t('common.retry')} onPress={roomSync.start} />
     </EmptyState>
   );
 };
