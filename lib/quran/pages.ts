@@ -5,3 +5,7 @@ import { comparePositions } from '@/lib/quran/verses';
 export const getPageOfVerse = (index: QuranIndexPack, position: VersePosition): number =>
   index.pages.find((page) => comparePositions(position, page.last) <= 0)?.number ??
   index.pages.length - 1;
+
+export const getPartOfVerse = (index: QuranIndexPack, position: VersePosition): number =>
+  index.parts.find((part) => comparePositions(position, part.last) <= 0)?.number ??
+  index.parts.length;

@@ -1,5 +1,9 @@
 import type { QuranIndexPack, Surah, VersePosition } from '@/lib/content/types';
 import type { Language } from '@/lib/i18n/language';
+import { parseOrdinal } from '@/lib/quran/parseOrdinal';
+
+export const SURAH_COUNT = 114;
+export const PART_COUNT = 30;
 
 export const comparePositions = (left: VersePosition, right: VersePosition): number =>
   left.surah - right.surah || left.verse - right.verse;
@@ -16,3 +20,14 @@ export const formatVerseName = (
   { surah, verse }: VersePosition,
   language: Language,
 ): string => `${getSurah(index, surah).name[language]} ${verse}`;
+
+/** Parses `2:255`. Undefined unless `ref` names a verse that exists. */
+export const parseVersePosition = (
+  index: QuranIndexPack,
+  ref: string | null | undefined,
+): VersePosition | undefined => {
+  const [surahText, verseText] = ref?.split(':') ?? [];
+  const surah = parseOrdinal(surahText, SURAH_COUNT);
+  const verse = surah && parseOrdinal(verseText, getSurah(index, surah).verseCount);
+  return surah && verse ? { surah, verse } : undefined;
+};

@@ -1,0 +1,16 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { QuranReaderScreen } from '@/components/quran/QuranReaderScreen';
+import { TextNotFoundScreen } from '@/components/reader/TextNotFoundScreen';
+import { parseOrdinal } from '@/lib/quran/parseOrdinal';
+import { PART_COUNT } from '@/lib/quran/verses';
+
+const PartRoute = (): ReactElement => {
+  const { part, roomId } = useLocalSearchParams<{ part: string; roomId?: string }>();
+  const number = parseOrdinal(part, PART_COUNT);
+  if (!number) return <TextNotFoundScreen book="quran" />;
+  return <QuranReaderScreen scope={{ type: 'part', number }} roomId={roomId} />;
+};
+
+export default PartRoute;

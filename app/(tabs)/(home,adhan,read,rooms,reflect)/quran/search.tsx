@@ -1,0 +1,1 @@
+export { QuranSearchScreen as default } from '@/components/quran/QuranSearchScreen';
