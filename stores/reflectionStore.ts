@@ -1,5 +1,6 @@
 import Joi from 'joi';
 
+import { PACK_SCHEMAS, STRICT_VALIDATION } from '@/lib/content/packSchemas';
 import type { Reflection } from '@/lib/content/types';
 import type { DateKey } from '@/lib/dates/dateKey';
 import { addRecentDays, type ReflectionDay } from '@/lib/reflections/reflectionDays';
@@ -11,15 +12,15 @@ interface ReflectionState {
 }
 
 const daySchema = Joi.object({
-  date: Joi.string().required(),
-  reflection: Joi.object().required(),
-  isDone: Joi.boolean().required(),
+  date: Joi.string(),
+  reflection: PACK_SCHEMAS.reflections.item.unknown(),
+  isDone: Joi.boolean(),
 });
 
 export const useReflectionStore = createPersistedStore<ReflectionState>({
   key: 'reflections',
   version: 1,
-  schema: Joi.object({ days: Joi.array().items(daySchema).required() }),
+  schema: Joi.object({ days: Joi.array().items(daySchema.optional()) }).prefs(STRICT_VALIDATION),
   initialState: { days: [] },
 });
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DoneLabel } from '@/components/reflect/DoneLabel';
 import { Icon } from '@/components/ui/Icon';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
@@ -39,12 +40,7 @@ export const ReflectionExcerpt = ({ day }: Props): ReactElement => {
           {source[language]}
         </Text>
         {day.isDone ? (
-          <View style={styles.action}>
-            <Icon name="checkmark-circle" size={18} color="success" />
-            <Text variant="subheadStrong" color="success">
-              {t('reflect.act.done')}
-            </Text>
-          </View>
+          <DoneLabel />
         ) : (
           <PressableScale
             aria-label={t('reflect.act.start')}
@@ -65,6 +61,7 @@ export const ReflectionExcerpt = ({ day }: Props): ReactElement => {
 const styles = StyleSheet.create({
   text: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
   footer: {
+    minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

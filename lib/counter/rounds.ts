@@ -1,19 +1,25 @@
-/** Past its target the counter goes round again, as a tesbih does. */
-export interface Rounds {
+export interface CounterProgress {
+  count: number;
+  target: number;
+  /** Past its target a personal counter goes round again, as a tesbih does. A share stays full. */
+  hasRounds: boolean;
+}
+
+interface Rounds {
   completedRoundCount: number;
   /** 0 to `target`. The count that completes a round shows a full ring, not an empty one. */
   countInRound: number;
 }
 
-export const getRounds = (count: number, target: number): Rounds => {
+export const getRounds = ({ count, target, hasRounds }: CounterProgress): Rounds => {
   // A share is 0 when a room has more members than counts left.
   if (count === 0 || target === 0) return { completedRoundCount: 0, countInRound: 0 };
+  const ringCount = hasRounds ? count : Math.min(count, target);
   return {
-    completedRoundCount: Math.floor(count / target),
-    countInRound: ((count - 1) % target) + 1,
+    completedRoundCount: Math.floor(ringCount / target),
+    countInRound: ((ringCount - 1) % target) + 1,
   };
 };
 
-export const completesRound = (previousCount: number, count: number, target: number): boolean =>
-  getRounds(count, target).completedRoundCount >
-  getRounds(previousCount, target).completedRoundCount;
+export const completesRound = (previous: CounterProgress, next: CounterProgress): boolean =>
+  getRounds(next).completedRoundCount > getRounds(previous).completedRoundCount;

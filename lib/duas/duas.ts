@@ -1,4 +1,4 @@
-import type { Dua } from '@/lib/content/types';
+import type { Dua, DuaCategory } from '@/lib/content/types';
 
 const MAX_PHRASE_LENGTH = 36;
 
@@ -9,3 +9,6 @@ export const findDua = (duas: readonly Dua[], duaId: string | undefined): Dua | 
 export const isShortPhrase = (dua: Dua): boolean => dua.transliteration.length <= MAX_PHRASE_LENGTH;
 
 export const needsMedicalNote = (dua: Dua): boolean => dua.category === 'well-being';
+
+export const filterByCategory = (duas: readonly Dua[], category: DuaCategory): Dua[] =>
+  duas.filter((dua) => dua.category === category);

@@ -1,0 +1,1 @@
+export { ReflectScreen as default } from '@/components/reflect/ReflectScreen';

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { ArabicText } from '@/components/ui/ArabicText';
+import { Text } from '@/components/ui/Text';
+import { radii, SCREEN_INSET, spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+import { useLanguage } from '@/hooks/useLanguage';
+import type { Dua } from '@/lib/content/types';
+import { isShortPhrase, needsMedicalNote } from '@/lib/duas/duas';
+
+const SHORT_WINDOW_HEIGHT = 700;
+
+interface Props {
+  /** A dua of the catalogue, or the text that a room's creator typed. */
+  text: Dua | string;
+  onPress(): void;
+}
+
+/** A text that does not fit scrolls in its panel. A tap on it counts as well. */
+export const CounterText = ({ text, onPress }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const language = useLanguage();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isPhrase = typeof text !== 'string' && isShortPhrase(text);
+  const isLarge = isPhrase && !isShortWindow;
+
+  return (
+    <ScrollView
+      persistentScrollbar
+      alwaysBounceVertical={false}
+      style={[styles.panel, !isPhrase && { backgroundColor: colors.overlay }]}
+    >
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onPress()}
+        style={[styles.content, !isPhrase && styles.padded, isLarge && styles.large]}
+      >
+        {typeof text === 'string' ? (
+          <Text variant="quote" align="center">
+            {text}
+          </Text>
+        ) : (
+          <>
+            {needsMedicalNote(text) && (
+              <Text variant="footnoteStrong" align="center">
+                {t('duas.medicalNoteShort')}
+              </Text>
+            )}
+            <ArabicText align="center" size={isLarge ? 34 : isShortWindow ? 22 : 24}>
+              {text.arabic}
+            </ArabicText>
+            <Text variant={isLarge ? 'title' : isPhrase ? 'heading' : 'body'} align="center">
+              {text.transliteration}
+            </Text>
+            <Text variant="subhead" color={isPhrase ? 'textSecondary' : 'text'} align="center">
+              {text.meaning[language]}
+            </Text>
+          </>
+        )}
+      </Pressable>
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 0, flexShrink: 1, marginHorizontal: SCREEN_INSET, borderRadius: radii.card },
+  content: { gap: spacing.xs, userSelect: 'none' },
+  padded: { gap: spacing.sm, padding: spacing.md },
+  large: { paddingVertical: spacing.lg },
+});

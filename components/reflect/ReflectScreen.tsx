@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/navigation/Screen';
+import { ScreenScrollView } from '@/components/navigation/ScreenScrollView';
+import { EarlierDayRow } from '@/components/reflect/EarlierDayRow';
+import { ReflectionView } from '@/components/reflect/ReflectionView';
+import { ContentError } from '@/components/ui/ContentError';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Section } from '@/components/ui/Section';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { radii } from '@/constants/theme';
+import { useEarlierDays } from '@/hooks/reflect/useEarlierDays';
+import { useTodayReflection } from '@/hooks/reflect/useTodayReflection';
+import { useFormatters } from '@/hooks/useLanguage';
+import { useToday } from '@/hooks/useToday';
+import { parseDateKey } from '@/lib/dates/dateKey';
+
+const PREVIEW_DAY_COUNT = 3;
+
+export const ReflectScreen = (): ReactElement => {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const today = useToday();
+  const { day, hasError, retry } = useTodayReflection();
+  const earlierDays = useEarlierDays().slice(0, PREVIEW_DAY_COUNT);
+
+  return (
+    <Screen
+      isRoot
+      sky="brand"
+      title={t('common.tabs.reflect')}
+      subtitle={formatDate(parseDateKey(today), 'weekdayDayMonth')}
+    >
+      <ScreenScrollView>
+        {day && <ReflectionView day={day} />}
+        {hasError && <ContentError onRetry={retry} />}
+        {!day && !hasError && (
+          <Skeleton>
+            <SkeletonBlock height={280} borderRadius={radii.card} />
+            <SkeletonBlock height={140} borderRadius={radii.card} />
+          </Skeleton>
+        )}
+        {earlierDays.length > 0 && (
+          <Section
+            title={t('reflect.earlier.title')}
+            action={{
+              label: t('reflect.earlier.all'),
+              onPress: () => router.push('/reflect/earlier'),
+            }}
+          >
+            <RowGroup>
+              {earlierDays.map((earlierDay) => (
+                <EarlierDayRow key={earlierDay.date} day={earlierDay} />
+              ))}
+            </RowGroup>
+          </Section>
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+};
