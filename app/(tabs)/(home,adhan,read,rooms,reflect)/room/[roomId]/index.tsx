@@ -1,0 +1,15 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { RoomDetail } from '@/components/room/RoomDetail';
+import { RoomPlaceholder } from '@/components/room/RoomPlaceholder';
+import { useRoomView } from '@/hooks/sync/useRoomView';
+import { useWatchRoom } from '@/hooks/sync/useWatchRoom';
+
+export default function RoomScreen(): ReactElement {
+  const { roomId } = useLocalSearchParams<{ roomId: string }>();
+  const view = useRoomView(roomId);
+  useWatchRoom(roomId);
+
+  return view ? <RoomDetail key={roomId} view={view} /> : <RoomPlaceholder />;
+}
