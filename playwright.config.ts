@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { getLaunchOptions } from './test/e2e/support/chromium';
+import { getLaunchOptions } from './dev/scripts/chromium';
 
 export default defineConfig({
   testDir: 'test/e2e',
