@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BackgroundWork } from '@/components/navigation/BackgroundWork';
 import { FullScreenMessage } from '@/components/navigation/FullScreenMessage';
 import { RootStack } from '@/components/navigation/RootStack';
 import { Button } from '@/components/ui/Button';
@@ -38,6 +39,7 @@ const RootLayout = (): ReactElement | null => {
   return (
     <>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <BackgroundWork />
       <BottomSheetModalProvider>
         <RootStack />
       </BottomSheetModalProvider>

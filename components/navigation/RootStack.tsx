@@ -2,16 +2,10 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useStackOptions } from '@/components/navigation/useStackOptions';
-import { useContentUpdates } from '@/hooks/content/useContentUpdates';
-import { useRoomSyncLifecycle } from '@/hooks/sync/useRoomSyncLifecycle';
-import { useStorageErrorToast } from '@/hooks/useStorageErrorToast';
 import { useProfileStore } from '@/stores/profileStore';
 
 export const RootStack = (): ReactElement => {
   const isOnboarded = useProfileStore((profile) => profile.nickname !== null);
-  useRoomSyncLifecycle();
-  useContentUpdates();
-  useStorageErrorToast();
 
   return (
     <Stack screenOptions={{ ...useStackOptions(), animation: 'fade' }}>

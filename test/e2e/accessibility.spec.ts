@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { expect, test } from '@/test/e2e/support/fixtures';
 import { listScenes, waitForAnimations } from '@/test/e2e/support/scene';

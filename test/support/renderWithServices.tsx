@@ -6,9 +6,11 @@ import { createFakeCompass } from '@/test/fakes/compass';
 import { createFakeContentLibrary } from '@/test/fakes/contentLibrary';
 import { createFakeNotifications } from '@/test/fakes/notifications';
 import { createFakeSystemSettings } from '@/test/fakes/systemSettings';
+import { createFakeDevice } from '@/test/fakeServer/fakeDevice';
 
 export const createFakeServices = (overrides = {}) => ({
   serverUrl: 'https://halka.example',
+  roomSync: createFakeDevice().roomSync,
   content: createFakeContentLibrary(),
   compass: createFakeCompass(),
   haptics: { playCount: jest.fn(), playSelection: jest.fn(), playSuccess: jest.fn() },

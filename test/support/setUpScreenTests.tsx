@@ -3,6 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { setUpTests } from 'react-native-reanimated';
 
 import { PERSISTED_STORES } from '@/stores/persistedStores';
+import { stopTestDevices } from '@/test/fakeServer/testDevice';
 
 setUpTests();
 
@@ -33,3 +34,4 @@ jest.mock('@gorhom/bottom-sheet', () => {
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 
 beforeEach(() => PERSISTED_STORES.forEach((store) => store.reset()));
+afterEach(stopTestDevices);
