@@ -3,8 +3,7 @@ import type { Browser, BrowserContext, Locator, Page } from '@playwright/test';
 import { SERVER_URL_STORAGE_KEY } from '@/dev/previewSettings';
 import { i18n } from '@/lib/i18n/i18n';
 import type { Language } from '@/lib/i18n/language';
-import { DEFAULT_REMINDERS } from '@/lib/reminders/prayerReminders';
-import { getBundledCity } from '@/test/support/cities';
+import { createPrayerSettings } from '@/test/support/prayerSettings';
 
 export const PHONES = {
   regular: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
@@ -51,12 +50,7 @@ const createStorageEntries = ({
 }: DeviceOptions): { name: string; value: string }[] => {
   const onboardedStores = nickname && {
     profile: { nickname, language: null, appearance: 'system' },
-    prayerSettings: {
-      city: getBundledCity('İstanbul'),
-      method: 'standard',
-      reminders: DEFAULT_REMINDERS,
-      hasOpenedExactAlarmSettings: false,
-    },
+    prayerSettings: createPrayerSettings(),
   };
   const storeEntries = Object.entries({ ...onboardedStores, ...stores }).map(([key, value]) => [
     key,
