@@ -1,4 +1,4 @@
-import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { create as createAxios, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 
 import { isRoomList, isRoomState, isZikirDeltaResult } from '@/lib/api/responseGuards';
 import { REQUEST_TIMEOUT_MS, type RoomApi, type ServerAccess } from '@/lib/api/roomApi';
@@ -7,7 +7,7 @@ import { toRoomError } from '@/lib/api/toRoomError';
 import { getWriteRoute } from '@/lib/api/writeRoutes';
 
 export const createHttpRoomApi = ({ serverUrl, getParticipantId }: ServerAccess): RoomApi => {
-  const client = axios.create({
+  const client = createAxios({
     baseURL: serverUrl,
     timeout: REQUEST_TIMEOUT_MS,
     validateStatus: null,

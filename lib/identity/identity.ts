@@ -1,7 +1,7 @@
 import { RoomError } from '@/lib/api/roomError';
 import type { SecureStorage } from '@/lib/device/secureStorage';
 
-export const PARTICIPANT_ID_KEY = 'halka.participantId';
+const PARTICIPANT_ID_KEY = 'halka.participantId';
 
 /**
  * The secret participantId. It is created by the first attempt to create or join a room, so its

@@ -1,5 +1,6 @@
 import type { RoomChanges, RoomState } from '@/lib/api/types';
 import { mergeChanges } from '@/lib/rooms/mergeChanges';
+import { reuseRecords } from '@/lib/sync/reuseRecords';
 import type { RoomPersistence, StoredRoom } from '@/lib/sync/roomPersistence';
 import type { Snapshot } from '@/lib/sync/snapshotCache';
 import type { WriteQueue } from '@/lib/sync/writeQueue';
@@ -83,7 +84,9 @@ export const createRoomReplica = (
       const fetched = await fetchState().finally(() => {
         changesDuringFetch = null;
       });
-      const state = changes.reduce(mergeIntoState, fetched);
+      const merged = changes.reduce(mergeIntoState, fetched);
+      // With the view's records and these being the same objects, a tap compares no fields.
+      const state = { ...merged, ...reuseRecords(snapshot?.state ?? merged, merged) };
       setSnapshot({ state, fetchedRevision: fetched.room.revision });
     },
 

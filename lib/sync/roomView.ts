@@ -1,9 +1,8 @@
-import { shallow } from 'zustand/vanilla/shallow';
-
 import type { RoomChanges, RoomState, Task, ZikirShare } from '@/lib/api/types';
 import { getProgress, type RoomProgress } from '@/lib/rooms/progress';
 import { findShare } from '@/lib/rooms/zikirShares';
 import { isUnindexedClaim, reapplyWrites } from '@/lib/sync/reapplyWrites';
+import { reuseRecords, reuseValue } from '@/lib/sync/reuseRecords';
 import { getShareOwnerId, type WriteQueue } from '@/lib/sync/writeQueue';
 
 /**
@@ -29,28 +28,6 @@ export interface RoomView extends RoomChanges {
   pendingWriteCount: number;
 }
 
-const reuseValue = <Value>(previous: Value | undefined, next: Value): Value =>
-  previous !== undefined && shallow(previous, next) ? previous : next;
-
-const reuseRecords = <Item>(
-  previous: Item[] | undefined,
-  next: Item[],
-  getKey: (record: Item) => string | number,
-): Item[] => {
-  if (!previous || previous === next) return next;
-  // A tap moves no record, so only a changed order pays for the map.
-  let recordsByKey: Map<string | number, Item> | undefined;
-  const records = next.map((record, position) => {
-    const candidate = previous[position];
-    if (candidate && getKey(candidate) === getKey(record)) return reuseValue(candidate, record);
-    recordsByKey ??= new Map(previous.map((item) => [getKey(item), item]));
-    return reuseValue(recordsByKey.get(getKey(record)), record);
-  });
-  const isUnchanged =
-    records.length === previous.length && records.every((item, index) => item === previous[index]);
-  return isUnchanged ? previous : records;
-};
-
 const getWaitingCounts = (
   confirmed: RoomState,
   { shares }: RoomChanges,
@@ -73,16 +50,15 @@ export const buildRoomView = (
 ): RoomView => {
   const { memberId } = confirmed;
   const state = reapplyWrites(confirmed, queue);
-  const tasks = reuseRecords(previous?.tasks, state.tasks, (task) => task.index);
-  const shares = reuseRecords(previous?.shares, state.shares, (share) => share.memberId);
+  const { room, members, tasks, shares } = reuseRecords(previous ?? state, state);
   const myTasks = tasks.filter((task) => task.assigneeId === memberId);
   const waitingTaskIndexes = state.tasks
     .filter((task, position) => task !== confirmed.tasks[position])
     .map((task) => task.index);
 
   return reuseValue(previous, {
-    room: reuseValue(previous?.room, state.room),
-    members: reuseRecords(previous?.members, state.members, (member) => member.id),
+    room,
+    members,
     tasks,
     shares,
     memberId,

@@ -8,11 +8,10 @@ import {
   type VersionedStorage,
 } from '@/lib/storage/versionedStorage';
 
-/**
- * Android allows 2 MB a row and 6 MB in all. A record takes about 220 bytes, so the largest room
- * (2,000 records) fits a row, and this budget leaves half of the total to the other stores.
- */
-const MAX_CACHED_RECORD_COUNT = 13_000;
+// Android allows 2 MB a row and 6 MB in all, half of which is left to the other stores.
+// A record takes about 220 bytes, and a zikir room has two for every present or past member.
+const MAX_ROOM_RECORD_COUNT = 8000;
+const MAX_TOTAL_RECORD_COUNT = 13_000;
 
 export interface Snapshot {
   state: RoomState;
@@ -34,18 +33,22 @@ const snapshotSchema = Joi.object({
     .custom((state, helpers) => (isRoomState(state) ? state : helpers.error('any.invalid'))),
 });
 
+const countRecords = ({ members, tasks, shares }: RoomState): number =>
+  1 + members.length + tasks.length + shares.length;
+
 /** Open rooms first, then the most recently changed, while they fit the budget. */
 const selectCachedRoomIds = (states: RoomState[]): string[] => {
-  let recordCount = 0;
+  let totalRecordCount = 0;
   return states
+    .filter((state) => countRecords(state) <= MAX_ROOM_RECORD_COUNT)
     .sort(
       (a, b) =>
         Number(b.room.status === 'open') - Number(a.room.status === 'open') ||
         Date.parse(b.room.updatedAt) - Date.parse(a.room.updatedAt),
     )
-    .filter(({ members, tasks, shares }) => {
-      recordCount += 1 + members.length + tasks.length + shares.length;
-      return recordCount <= MAX_CACHED_RECORD_COUNT;
+    .filter((state) => {
+      totalRecordCount += countRecords(state);
+      return totalRecordCount <= MAX_TOTAL_RECORD_COUNT;
     })
     .map(({ room }) => room.id);
 };

@@ -65,7 +65,7 @@ export const sealHead = (queue: WriteQueue, confirmed: RoomState): WriteQueue =>
   return { ...next, lastSequence: sequence, writes: [{ ...head, payload, sequence }, ...rest] };
 };
 
-/** Removes the answered head. `appliedDelta` is how much of a delta the room received. */
+/** Removes the accepted head. `appliedDelta` is how much of a delta the room received. */
 export const removeHead = (
   queue: WriteQueue,
   ownMemberId: string,
@@ -80,4 +80,22 @@ export const removeHead = (
     appliedDelta,
   );
   return setUndoHistory({ ...queue, writes }, memberId, history);
+};
+
+const listClaimedIndexes = (write: PendingWrite | undefined): number[] => {
+  if (write?.op === 'claim' && write.payload.index !== undefined) return [write.payload.index];
+  return write?.op === 'claimBatch' ? write.payload.indexes : [];
+};
+
+/**
+ * Removes the refused head and, for a claim, the queued release of each task it named. The
+ * creator may release any task, so that release would take it from the member who got it first.
+ */
+export const removeRefusedHead = (queue: WriteQueue): WriteQueue => {
+  const [head, ...rest] = queue.writes;
+  const lostIndexes = new Set(listClaimedIndexes(head));
+  const writes = rest.filter(
+    (write) => !(write.op === 'release' && lostIndexes.delete(write.payload.index)),
+  );
+  return { ...queue, writes };
 };

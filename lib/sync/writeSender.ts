@@ -5,7 +5,13 @@ import { createRefusalNotice, type NoticeListener } from '@/lib/sync/notices';
 import { createRetryingTask } from '@/lib/sync/retryingTask';
 import type { RoomFetcher } from '@/lib/sync/roomFetcher';
 import type { RoomReplica } from '@/lib/sync/roomReplica';
-import { appendWrite, removeHead, sealHead, type PendingWrite } from '@/lib/sync/writeQueue';
+import {
+  appendWrite,
+  removeHead,
+  removeRefusedHead,
+  sealHead,
+  type PendingWrite,
+} from '@/lib/sync/writeQueue';
 
 const DELTA_FLUSH_DELAY_MS = 2000;
 
@@ -62,7 +68,7 @@ export const createWriteSender = (options: Options): WriteSender => {
       if (replica.isClosed()) return;
       if (isEviction(error)) return onEviction(error.code);
       if (!isRefusal(error)) throw error;
-      void replica.setQueue(removeHead(replica.getQueue(), memberId, 0));
+      void replica.setQueue(removeRefusedHead(replica.getQueue()));
       emitNotice(createRefusalNotice(room, write, error.code));
       // A refusal means that the confirmed state is behind.
       fetcher.request();

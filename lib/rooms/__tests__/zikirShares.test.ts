@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { clampDelta, rebalanceShares } from '@/lib/rooms/zikirShares';
 import { buildMember, buildRoom, buildShare, buildState } from '@/test/fakeServer/recordFactories';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { advanceTime, buildZikirRoom, HATIM } from '@/test/fakeServer/arrangeRoom';
 import { createFakeDevice } from '@/test/fakeServer/fakeDevice';

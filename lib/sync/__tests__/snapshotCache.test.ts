@@ -4,9 +4,9 @@ import { createSnapshotCache } from '@/lib/sync/snapshotCache';
 import { createFakeKeyValueStorage } from '@/test/fakes/keyValueStorage';
 import { buildMember, buildRoom, buildShare, buildState } from '@/test/fakeServer/recordFactories';
 
-const buildLargestSnapshot = (status) => {
+const buildLargeSnapshot = (status, memberCount = 1000) => {
   const roomId = randomUUID();
-  const memberIds = Array.from({ length: 1000 }, () => randomUUID());
+  const memberIds = Array.from({ length: memberCount }, () => randomUUID());
   const state = buildState({
     room: buildRoom({ id: roomId, type: 'zikir', status }),
     members: memberIds.map((id) => buildMember(id, { roomId, nickname: 'ş'.repeat(24) })),
@@ -15,10 +15,10 @@ const buildLargestSnapshot = (status) => {
   return { state, fetchedRevision: 1 };
 };
 
-const fillCache = async (statuses) => {
+const fillCache = async (statuses, memberCount?) => {
   const storage = createFakeKeyValueStorage();
   const cache = createSnapshotCache(storage);
-  for (const snapshot of statuses.map(buildLargestSnapshot)) {
+  for (const snapshot of statuses.map((status) => buildLargeSnapshot(status, memberCount))) {
     await cache.save(snapshot.state.room.id, snapshot);
   }
   return storage;
@@ -39,4 +39,10 @@ it('drops finished rooms before an open one', async () => {
 
   expect(snapshots).toHaveLength(6);
   expect(snapshots.map(({ state }) => state.room.status)).toContain('open');
+});
+
+it('does not store a room whose past members would overflow a row', async () => {
+  const { items } = await fillCache(['open'], 5000);
+
+  expect([...items.keys()]).toEqual(['halka.cachedRoomIds']);
 });

@@ -44,6 +44,20 @@ describe('taking a task', () => {
     expect(member.getView(roomId).myTasks).toEqual([]);
     expect(member.getView(roomId).tasks[0].assigneeId).toBe(creator.getView(roomId).memberId);
   });
+
+  it("does not let the creator's release of a lost claim free another member's task", async () => {
+    const { creator, member, roomId } = await arrangeRoom();
+    creator.network.setOffline(true);
+    creator.roomSync.claimTasks(roomId, [1]);
+    creator.roomSync.releaseTask(roomId, 1);
+    member.roomSync.takeTask(roomId);
+    await advanceTime();
+
+    creator.network.setOffline(false);
+    await advanceTime(20_000);
+
+    expect(member.getView(roomId).myTasks).toMatchObject([{ index: 1 }]);
+  });
 });
 
 describe('the queue', () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { RoomChanges } from '@/lib/api/types';
 import { applyWrite } from '@/lib/rooms/applyWrite';
