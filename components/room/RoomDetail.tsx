@@ -31,7 +31,7 @@ export const RoomDetail = ({ view }: Props): ReactElement => {
   const { completeTask, confirmationSheet } = useCompleteTask(room.id);
   const mainAction = useMainAction(view, () => sheets.openSheet('restart'));
   const isCompleted = room.status === 'completed';
-  const memberCountLabel = t('rooms.list.people', { count: getActiveMembers(view.members).length });
+  const memberCountLabel = t('room.peopleCount', { count: getActiveMembers(view.members).length });
 
   return (
     <Screen

@@ -32,8 +32,7 @@ export const useRoomLabels = (view: RoomView): RoomLabels => {
     return assignee ? getMemberName(assignee) : undefined;
   };
 
-  const getTaskName = (index: number): string =>
-    t(`rooms.tasks.${type}`, { count: 1, indexes: index });
+  const getTaskName = (index: number): string => t(`room.${type}.task`, { index });
 
   const getTaskStatus = (task: Task): string[] =>
     [
@@ -47,7 +46,7 @@ export const useRoomLabels = (view: RoomView): RoomLabels => {
     getAssigneeName,
     getTaskName,
     formatTaskList: (indexes) =>
-      t(`rooms.tasks.${type}`, { count: indexes.length, indexes: formatIndexRuns(indexes) }),
+      t(`room.${type}.list`, { count: indexes.length, indexes: formatIndexRuns(indexes) }),
     getTaskStatus,
     describeTask: (task) => [getTaskName(task.index), ...getTaskStatus(task)].join(', '),
   };

@@ -29,7 +29,7 @@ export const buildStatusText = (view: RoomView, language: Language, serverUrl: s
     title,
     note,
     t(type === 'zikir' ? 'room.status.zikirTotal' : 'room.summary.done', totals),
-    date && t('rooms.duaOn', { date }),
+    date && t('room.duaDate.on', { date }),
   ];
   const taskLists = (['done', 'assigned', 'free'] as const).map((state) => {
     const lines = listTaskLines(view, state);

@@ -41,7 +41,8 @@ export const GridBody = ({ view, rowWindow, scrollX, sheets }: Props): ReactElem
 
   useEffect(() => {
     if (currentIndex === undefined) return;
-    const firstColumn = Math.max(currentIndex + 1 - Math.floor(viewportWidth / CELL_SIZE), 0);
+    const isOnFirstPage = currentIndex * CELL_SIZE <= viewportWidth;
+    const firstColumn = isOnFirstPage ? 0 : currentIndex - 2;
     scrollViewRef.current?.scrollTo({ x: firstColumn * CELL_SIZE, animated: false });
   }, [currentIndex, viewportWidth]);
 

@@ -1,7 +1,7 @@
 import { joiResolver } from '@hookform/resolvers/joi';
 import Joi from 'joi';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, type Resolver } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -11,7 +11,12 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { useServices } from '@/contexts/ServicesContext';
 import { targetSchema } from '@/lib/rooms/fieldSchemas';
 
-const resolver = joiResolver(Joi.object({ amount: targetSchema }));
+// joiResolver's type does not know that the schema turns the typed text into a number.
+const resolver = joiResolver(Joi.object({ amount: targetSchema })) as Resolver<
+  { amount: string },
+  unknown,
+  { amount: number }
+>;
 
 interface Props {
   roomId: string;
@@ -22,9 +27,7 @@ interface Props {
 export const CountForm = ({ roomId, memberId }: Props): ReactElement => {
   const { t } = useTranslation();
   const { roomSync } = useServices();
-  const { control, handleSubmit, reset } = useForm<{ amount: string }, unknown, { amount: number }>(
-    { defaultValues: { amount: '' }, resolver },
-  );
+  const { control, handleSubmit, reset } = useForm({ defaultValues: { amount: '' }, resolver });
 
   const createSubmitHandler = (changeCount: typeof roomSync.countZikir): (() => Promise<void>) =>
     handleSubmit(({ amount }) => {
@@ -39,7 +42,7 @@ export const CountForm = ({ roomId, memberId }: Props): ReactElement => {
         control={control}
         name="amount"
         label={t('room.member.amount')}
-        keyboardType="number-pad"
+        inputMode="numeric"
       />
       <ButtonRow>
         <Button

@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
 import { useServices } from '@/contexts/ServicesContext';
+import { useDuaReminderPermission } from '@/hooks/rooms/useDuaReminders';
 import type { RoomDetails } from '@/lib/api/types';
 import { noteSchema, titleSchema } from '@/lib/rooms/fieldSchemas';
 
@@ -25,6 +26,7 @@ const resolver = joiResolver(
 export const EditSheet = ({ view, isOpen, sheets }: RoomSheetProps): ReactElement => {
   const { t } = useTranslation();
   const { roomSync } = useServices();
+  const requestReminderPermission = useDuaReminderPermission();
   const { id, title, note, duaDate } = view.room;
   const { control, handleSubmit } = useForm<RoomDetails>({
     values: { title, note: note ?? '', duaDate },
@@ -32,7 +34,9 @@ export const EditSheet = ({ view, isOpen, sheets }: RoomSheetProps): ReactElemen
   });
 
   const saveDetails = handleSubmit((details) => {
-    if (roomSync.editRoom(id, details)) sheets.closeSheet();
+    if (!roomSync.editRoom(id, details)) return;
+    sheets.closeSheet();
+    if (details.duaDate !== duaDate) requestReminderPermission({ ...view.room, ...details });
   });
 
   return (

@@ -37,5 +37,5 @@ export const ZikirSummary = ({ view: { room, progress } }: Props): ReactElement 
 };
 
 const styles = StyleSheet.create({
-  summary: { alignItems: 'center', gap: spacing.md },
+  summary: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.xs },
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ArabicText } from '@/components/ui/ArabicText';
@@ -6,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { usePack } from '@/hooks/content/usePack';
 import { useLanguage } from '@/hooks/useLanguage';
-import { isShortPhrase } from '@/lib/duas/duas';
+import { isShortPhrase, needsMedicalNote } from '@/lib/duas/duas';
 import { findDuaByText } from '@/lib/duas/findDuaByText';
 
 const ARABIC_LETTER_PATTERN = /[\u0600-\u06FF]/;
@@ -17,6 +18,7 @@ interface Props {
 
 /** A dua from the catalogue gains its transliteration and meaning; any other text stays as typed. */
 export const ZikirText = ({ text }: Props): ReactElement => {
+  const { t } = useTranslation();
   const language = useLanguage();
   const dua = findDuaByText(usePack('duas').pack?.items ?? [], text);
 
@@ -41,6 +43,11 @@ export const ZikirText = ({ text }: Props): ReactElement => {
           <Text variant="subhead" color="textSecondary" align="center">
             {dua.meaning[language]}
           </Text>
+          {needsMedicalNote(dua) && (
+            <Text variant="footnoteStrong" align="center">
+              {t('duas.medicalNoteShort')}
+            </Text>
+          )}
         </>
       )}
     </View>

@@ -48,9 +48,7 @@ const createMenuScene = (action) => async (openDevice) => {
 };
 
 const getTaskButton = (device, type, index) =>
-  device.getButton(
-    new RegExp(`^${device.t(`rooms.tasks.${type}`, { count: 1, indexes: index })},`),
-  );
+  device.getButton(new RegExp(`^${device.t(`room.${type}.task`, { index })},`));
 
 const openTevhid = async (openDevice) => {
   const creator = await createZikirRoom(70_000);

@@ -1,0 +1,147 @@
+import { expect, test } from '@/test/e2e/support/fixtures';
+import { createRoom, joinRoom } from '@/test/e2e/support/rooms';
+import {
+  arrangeTasks,
+  createRange,
+  joinMembers,
+  openRoom,
+  pressInSheet,
+  selectRoomTab,
+} from '@/test/e2e/support/roomScreen';
+
+const OFFLINE_STRIP = 'Offline — changes will sync';
+
+const goOffline = async (device) => {
+  await device.setOffline(true);
+  await expect(device.getText(OFFLINE_STRIP)).toBeVisible();
+};
+
+/** The retry backoff decides when a device notices that the server is back. */
+const goOnline = async (device) => {
+  await device.setOffline(false);
+  await expect(device.getText(OFFLINE_STRIP)).toBeHidden({ timeout: 45_000 });
+};
+
+test('acceptance 6: a zikir target of 100 gives 3 members shares of 34, 33 and 33', async ({
+  openDevice,
+}) => {
+  const creator = await createRoom({ type: 'zikir', zikirText: 'Estağfirullah', target: 100 });
+  const member = await joinRoom(creator.code, 'Mehmet');
+  const creatorDevice = await openRoom(openDevice, creator);
+  await joinRoom(creator.code, 'Zeynep');
+  const memberDevice = await openRoom(openDevice, member);
+
+  await expect(creatorDevice.getButton(/ 0 \/ \d+$/)).toHaveText([
+    'You0 / 34',
+    'Mehmet0 / 33',
+    'Zeynep0 / 33',
+  ]);
+  await expect(memberDevice.getButton(/ 0 \/ \d+$/)).toHaveText([
+    'You0 / 33',
+    'Ayşe0 / 34',
+    'Zeynep0 / 33',
+  ]);
+});
+
+test('acceptance 8: marking the last task done completes the room and disables its actions', async ({
+  openDevice,
+}) => {
+  const creator = await createRoom({ note: 'For our late grandfather' });
+  await arrangeTasks(creator, createRange(1, 30), createRange(1, 29));
+  const device = await openRoom(openDevice, creator);
+
+  await device.getButton('Mark done').click();
+  await pressInSheet(device, 'Complete the room?', 'Complete');
+
+  await expect(device.getText('The hatim is complete')).toBeVisible();
+  await expect(device.getText('For our late grandfather')).toBeVisible();
+  await expect(device.getText(/^Rabbenâ tekabbel minnâ/)).toBeVisible();
+  await expect(device.getButton(/^(Take a task.*|Mark done|Release|Invite)$/)).toHaveCount(0);
+  await selectRoomTab(device, 'Parts');
+  await device.getButton('Part 30, Read, You').click();
+  const sheet = device.page.getByRole('dialog', { name: 'Part 30' });
+  await expect(sheet.getByRole('button', { name: 'Open' })).toBeVisible();
+  await expect(sheet.getByRole('button', { name: /Undo|Reassign|Release/ })).toHaveCount(0);
+});
+
+test('two devices complete a hatim together, one of them partly offline', async ({
+  openDevice,
+}) => {
+  const creator = await createRoom();
+  await arrangeTasks(creator, createRange(4, 30), createRange(4, 30));
+  const ayse = await openRoom(openDevice, creator);
+  const mehmet = await openRoom(openDevice, await joinRoom(creator.code, 'Mehmet'));
+
+  await ayse.getButton('Take a task · part 1').click();
+  await expect(mehmet.getButton('Part 1, Being read, Ayşe')).toBeVisible();
+  await mehmet.getButton('Take a task · part 2').click();
+  await expect(ayse.getButton('Part 2, Being read, Mehmet')).toBeVisible();
+
+  await goOffline(mehmet);
+  await mehmet.getButton('Mark done').click();
+  await mehmet.getButton('Take a task · part 3').click();
+  await mehmet.getButton('Mark done').click();
+  await expect(mehmet.getButton('Part 3, Read, You, Waiting to sync')).toBeVisible();
+  await expect(ayse.getText('27 of 30 read')).toBeVisible();
+
+  await goOnline(mehmet);
+  await expect(ayse.getText('29 of 30 read')).toBeVisible();
+  await ayse.getButton('Mark done').click();
+  await pressInSheet(ayse, 'Complete the room?', 'Complete');
+
+  await expect(ayse.getText('The hatim is complete')).toBeVisible();
+  await expect(mehmet.getText('The hatim is complete')).toBeVisible();
+});
+
+test('a claim lost while offline shows a toast and reverts', async ({ openDevice }) => {
+  const creator = await createRoom();
+  const device = await openRoom(openDevice, await joinRoom(creator.code, 'Mehmet'));
+  await goOffline(device);
+  await device.getButton('Take a task · part 1').click();
+  await expect(device.getButton('Part 1, Being read, You, Waiting to sync')).toBeVisible();
+  await creator.write('tasks/claim');
+
+  await device.setOffline(false);
+
+  await expect(device.getText(/Part 1 could not be taken/)).toBeVisible({ timeout: 45_000 });
+  await expect(device.getButton('Part 1, Being read, Ayşe')).toBeVisible();
+  await expect(device.getText('You have not taken a task yet.')).toBeVisible();
+});
+
+test('writes queued offline survive a reload and reach the other device', async ({
+  openDevice,
+}) => {
+  const creator = await createRoom();
+  const mehmet = await openRoom(openDevice, await joinRoom(creator.code, 'Mehmet'));
+  await goOffline(mehmet);
+  await mehmet.getButton('Take a task · part 1').click();
+  await mehmet.getButton('Mark done').click();
+  await expect(mehmet.getButton('Part 1, Read, You, Waiting to sync')).toBeVisible();
+
+  await mehmet.page.reload();
+
+  await expect(mehmet.getButton('Part 1, Read, You, Waiting to sync')).toBeVisible();
+  await expect(mehmet.getText(OFFLINE_STRIP)).toBeVisible();
+  await goOnline(mehmet);
+  const ayse = await openRoom(openDevice, creator);
+  await expect(ayse.getButton('Part 1, Read, Mehmet')).toBeVisible();
+});
+
+test('with 200 members, names and numbers stay pinned while the cells scroll', async ({
+  openDevice,
+}) => {
+  const creator = await createRoom({ type: 'cevsen' });
+  const members = await joinMembers(creator.code, 199);
+  await arrangeTasks(members[198], [100]);
+  const device = await openRoom(openDevice, creator);
+  await device.getButton('Zeynep A.').waitFor();
+  await expect(device.getButton('Meryem J.')).toHaveCount(0);
+
+  await device.page.mouse.move(250, 600);
+  await device.page.mouse.wheel(0, 20_000);
+  await device.getButton('Section 100, Being read, Meryem J.').scrollIntoViewIfNeeded();
+
+  await expect(device.getButton('Meryem J.')).toBeInViewport();
+  await expect(device.getButton('Section 100')).toBeInViewport();
+  await expect(device.getButton('Section 1, Free')).not.toBeInViewport();
+});
