@@ -41,7 +41,6 @@ export const CreateRoomForm = ({ duas, initialDua }: Props): ReactElement => {
         placeholder={t(`rooms.create.titlePlaceholders.${typeField.value}`)}
       />
       <FormTextField
-        multiline
         control={control}
         name="note"
         label={t('rooms.create.note')}
@@ -52,7 +51,6 @@ export const CreateRoomForm = ({ duas, initialDua }: Props): ReactElement => {
         control={control}
         name="nickname"
         label={t('rooms.nickname')}
-        hint={t('rooms.nicknameHint')}
         autoCapitalize="words"
         autoCorrect={false}
       />
@@ -72,5 +70,5 @@ export const CreateRoomForm = ({ duas, initialDua }: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  form: { gap: spacing.lg },
+  form: { gap: spacing.md },
 });

@@ -40,7 +40,7 @@ export const JoinRoomForm = ({ initialCode }: Props): ReactElement => {
         control={control}
         name="nickname"
         label={t('rooms.nickname')}
-        hint={t('rooms.nicknameHint')}
+        hint={t('rooms.join.nicknameHint')}
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="join"

@@ -23,7 +23,7 @@ export const RoomCard = memo(function RoomCard({ view }: Props): ReactElement {
   const { t } = useTranslation();
   const { room, members } = view;
   const shareSummary = useShareSummary(view);
-  const memberCountLabel = t('rooms.list.people', { count: getActiveMembers(members).length });
+  const memberCountLabel = t('room.peopleCount', { count: getActiveMembers(members).length });
 
   return (
     <Card onPress={() => router.push(getRoomPath(room.id))} style={styles.card}>

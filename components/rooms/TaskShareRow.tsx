@@ -5,8 +5,8 @@ import { BeadRing } from '@/components/brand/BeadRing';
 import { ProgressRing } from '@/components/brand/ProgressRing';
 import { SHARE_RING_SIZE, ShareRow } from '@/components/rooms/ShareRow';
 import { Text } from '@/components/ui/Text';
-import { getAssignedIndexes } from '@/hooks/rooms/useShareSummary';
 import { useTaskTitle } from '@/hooks/rooms/useTaskTitle';
+import { getIndexesInState } from '@/lib/roomStatus/roomTasks';
 import { getTaskPath } from '@/lib/routes';
 import type { RoomView } from '@/lib/sync/roomView';
 import { getTaskKey, useReadingStore } from '@/stores/readingStore';
@@ -21,7 +21,7 @@ interface Props {
 export const TaskShareRow = ({ view, type }: Props): ReactElement => {
   const { t } = useTranslation();
   const { room, tasks, progress } = view;
-  const indexes = getAssignedIndexes(view);
+  const indexes = getIndexesInState(view.myTasks, 'assigned');
   const startedIndex = useReadingStore(({ taskRefs }) =>
     indexes.find((index) => getTaskKey(room.id, index) in taskRefs),
   );

@@ -2,11 +2,12 @@ import type { Room, RoomWrite } from '@/lib/api/types';
 import { describeRoomError } from '@/lib/i18n/describeRoomError';
 import { i18n } from '@/lib/i18n/i18n';
 import { formatIndexRuns } from '@/lib/rooms/indexRuns';
+import { getTaskType } from '@/lib/roomStatus/roomTasks';
 import type { SyncNotice } from '@/lib/sync/notices';
 
 const describeFailure = (room: Room, { op, payload }: RoomWrite): string => {
   const formatTasks = (indexes: number[]): string =>
-    i18n.t(`rooms.tasks.${room.type === 'hatim' ? 'hatim' : 'cevsen'}`, {
+    i18n.t(`room.${getTaskType(room)}.list`, {
       count: indexes.length,
       indexes: formatIndexRuns(indexes),
     });

@@ -9,5 +9,5 @@ export const useDuaDateLabel = ({ duaDate }: Room): string | null => {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   if (duaDate === null) return null;
-  return t('rooms.duaOn', { date: formatDate(parseDateKey(duaDate), 'shortWeekdayDayMonth') });
+  return t('room.duaDate.on', { date: formatDate(parseDateKey(duaDate), 'shortWeekdayDayMonth') });
 };

@@ -2,10 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { formatIndexRuns } from '@/lib/rooms/indexRuns';
 import { getFreeIndexes } from '@/lib/rooms/tasks';
+import { getIndexesInState } from '@/lib/roomStatus/roomTasks';
 import type { RoomView } from '@/lib/sync/roomView';
-
-export const getAssignedIndexes = ({ myTasks }: RoomView): number[] =>
-  myTasks.filter((task) => task.state === 'assigned').map((task) => task.index);
 
 /** One line for a room's card: the user's open share, or else what is left to take. */
 export const useShareSummary = (view: RoomView): string => {
@@ -18,7 +16,7 @@ export const useShareSummary = (view: RoomView): string => {
       : t('rooms.list.shareDone');
   }
 
-  const assignedIndexes = getAssignedIndexes(view);
+  const assignedIndexes = getIndexesInState(myTasks, 'assigned');
   if (assignedIndexes.length > 0) {
     return t(`rooms.list.myTasks.${room.type}`, {
       count: assignedIndexes.length,

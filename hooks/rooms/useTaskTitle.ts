@@ -10,7 +10,7 @@ export const useTaskTitle = (roomId: string, type: 'hatim' | 'cevsen', index: nu
   const { t } = useTranslation();
   const quranIndex = usePack('quran-index').pack;
   const savedRef = useReadingStore((reading) => reading.taskRefs[getTaskKey(roomId, index)]);
-  const taskName = t(`rooms.tasks.${type}`, { count: 1, indexes: index });
+  const taskName = t(`room.${type}.task`, { index });
   const part = quranIndex?.parts[index - 1];
   if (type !== 'hatim' || !savedRef || !quranIndex || !part) return taskName;
 
