@@ -13,14 +13,17 @@ interface ReflectionState {
 
 const daySchema = Joi.object({
   date: Joi.string(),
-  reflection: PACK_SCHEMAS.reflections.item.unknown(),
+  reflection: PACK_SCHEMAS.reflections.item,
   isDone: Joi.boolean(),
 });
 
 export const useReflectionStore = createPersistedStore<ReflectionState>({
   key: 'reflections',
   version: 1,
-  schema: Joi.object({ days: Joi.array().items(daySchema.optional()) }).prefs(STRICT_VALIDATION),
+  schema: Joi.object({ days: Joi.array().items(daySchema.optional()) }).prefs({
+    ...STRICT_VALIDATION,
+    allowUnknown: true,
+  }),
   initialState: { days: [] },
 });
 

@@ -1,7 +1,7 @@
 import { joiResolver } from '@hookform/resolvers/joi';
 import Joi from 'joi';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, type Resolver } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -14,7 +14,12 @@ import { targetSchema } from '@/lib/rooms/fieldSchemas';
 
 const COMMON_AMOUNTS = [33, 99, 100, 500, 1000];
 
-const resolver = joiResolver(Joi.object({ amount: targetSchema }));
+/** The schema turns the typed text into a number, which joiResolver's type cannot express. */
+const resolver = joiResolver(Joi.object({ amount: targetSchema })) as Resolver<
+  { amount: string },
+  unknown,
+  { amount: number }
+>;
 
 interface FormProps {
   label: string;
@@ -25,11 +30,7 @@ interface FormProps {
 
 const AmountForm = ({ label, hint, submitLabel, onSubmit }: FormProps): ReactElement => {
   const { formatNumber } = useFormatters();
-  const { control, handleSubmit, setValue } = useForm<
-    { amount: string },
-    unknown,
-    { amount: number }
-  >({ defaultValues: { amount: '' }, resolver });
+  const { control, handleSubmit, setValue } = useForm({ defaultValues: { amount: '' }, resolver });
   const submitForm = handleSubmit(({ amount }) => onSubmit(amount));
 
   return (

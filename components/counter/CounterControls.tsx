@@ -13,11 +13,19 @@ interface Props {
 
 export const CounterControls = ({ counter }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { addAmount, undoStep, resetCount } = useCounterActions(counter);
+  const { addAmount, wouldCompleteRoom, undoStep, resetCount } = useCounterActions(counter);
   const canUndo = useCanUndo(counter.sessionKey);
-  const [openSheet, setOpenSheet] = useState<'add' | 'reset' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'add' | 'completeRoom' | 'reset' | null>(null);
+  const [unconfirmedAmount, setUnconfirmedAmount] = useState(0);
   const closeSheet = (): void => setOpenSheet(null);
   const isInRoom = counter.roomId !== undefined;
+
+  // A completed room is read-only, so a mistyped amount that completes it could not be undone.
+  const submitAmount = (amount: number): void => {
+    if (!wouldCompleteRoom(amount)) return addAmount(amount);
+    setUnconfirmedAmount(amount);
+    setOpenSheet('completeRoom');
+  };
 
   return (
     <View style={styles.controls}>
@@ -43,7 +51,15 @@ export const CounterControls = ({ counter }: Props): ReactElement => {
         label={t('counter.add.label')}
         hint={t('counter.add.hint')}
         submitLabel={t('counter.add.submit')}
-        onSubmit={addAmount}
+        onSubmit={submitAmount}
+        onClose={closeSheet}
+      />
+      <ConfirmSheet
+        isOpen={openSheet === 'completeRoom'}
+        title={t('common.lastTask.title')}
+        message={t('counter.add.completesRoom', { amount: unconfirmedAmount })}
+        confirmLabel={t('common.lastTask.confirm')}
+        onConfirm={() => addAmount(unconfirmedAmount)}
         onClose={closeSheet}
       />
       <ConfirmSheet

@@ -2,10 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
+import { SourceNote } from '@/components/reader/SourceNote';
+import { ZikirText } from '@/components/room/zikir/ZikirText';
 import { ArabicText } from '@/components/ui/ArabicText';
 import { Text } from '@/components/ui/Text';
 import { radii, SCREEN_INSET, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { usePack } from '@/hooks/content/usePack';
 import { useLanguage } from '@/hooks/useLanguage';
 import type { Dua } from '@/lib/content/types';
 import { isShortPhrase, needsMedicalNote } from '@/lib/duas/duas';
@@ -21,7 +24,8 @@ interface Props {
 /** A text that does not fit scrolls in its panel. A tap on it counts as well. */
 export const CounterText = ({ text, onPress }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, elevation } = useTheme();
+  const { pack } = usePack('duas');
   const language = useLanguage();
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const isPhrase = typeof text !== 'string' && isShortPhrase(text);
@@ -31,7 +35,7 @@ export const CounterText = ({ text, onPress }: Props): ReactElement => {
     <ScrollView
       persistentScrollbar
       alwaysBounceVertical={false}
-      style={[styles.panel, !isPhrase && { backgroundColor: colors.overlay }]}
+      style={[styles.panel, !isPhrase && { ...elevation, backgroundColor: colors.surface }]}
     >
       <Pressable
         accessible={false}
@@ -40,9 +44,7 @@ export const CounterText = ({ text, onPress }: Props): ReactElement => {
         style={[styles.content, !isPhrase && styles.padded, isLarge && styles.large]}
       >
         {typeof text === 'string' ? (
-          <Text variant="quote" align="center">
-            {text}
-          </Text>
+          <ZikirText text={text} />
         ) : (
           <>
             {needsMedicalNote(text) && (
@@ -56,9 +58,10 @@ export const CounterText = ({ text, onPress }: Props): ReactElement => {
             <Text variant={isLarge ? 'title' : isPhrase ? 'heading' : 'body'} align="center">
               {text.transliteration}
             </Text>
-            <Text variant="subhead" color={isPhrase ? 'textSecondary' : 'text'} align="center">
+            <Text variant="subhead" color="textSecondary" align="center">
               {text.meaning[language]}
             </Text>
+            {!isPhrase && pack && <SourceNote source={pack.source} />}
           </>
         )}
       </Pressable>

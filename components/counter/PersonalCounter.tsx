@@ -27,7 +27,7 @@ const LoadedCounter = ({ duas, params }: Props & { duas: Dua[] }): ReactElement 
     <Screen
       sky="brand"
       title={t('counter.title')}
-      subtitle={t(isReflectionAct ? 'counter.reflectionAct' : 'counter.personal')}
+      subtitle={t(isReflectionAct ? 'reflect.act.title' : 'counter.personal')}
       actions={
         !isReflectionAct && (
           <CounterOptions

@@ -15,11 +15,13 @@ import { useHistoryStore } from '@/stores/historyStore';
 const DAY_COUNTS = { week: 7, month: 30 };
 const PERIODS = ['week', 'month'] as const;
 
+type Period = (typeof PERIODS)[number];
+
 export const RecentCounts = (): ReactElement => {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const countsByDay = useHistoryStore((history) => history.countsByDay);
-  const [period, setPeriod] = useState<keyof typeof DAY_COUNTS>('week');
+  const [period, setPeriod] = useState<Period>('week');
   const days = listDayCounts(countsByDay, useToday(), DAY_COUNTS[period]);
   const options = PERIODS.map((value) => ({
     value,
@@ -28,7 +30,7 @@ export const RecentCounts = (): ReactElement => {
 
   return (
     <>
-      <SegmentedControl options={options} value={period} onChange={setPeriod} />
+      <SegmentedControl<Period> options={options} value={period} onChange={setPeriod} />
       <Card style={styles.card}>
         <View accessible>
           <Text variant="largeTitle">

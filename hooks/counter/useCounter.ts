@@ -7,6 +7,8 @@ import type { ZikirShare } from '@/lib/api/types';
 import { getLastStep } from '@/lib/counter/counterSession';
 import { completesRound, getRounds, type CounterProgress } from '@/lib/counter/rounds';
 import type { DateKey } from '@/lib/dates/dateKey';
+import { clampDelta } from '@/lib/rooms/zikirShares';
+import type { RoomView } from '@/lib/sync/roomView';
 import {
   addToSession,
   getSession,
@@ -32,6 +34,7 @@ export interface Counter {
 
 interface CounterActions {
   addAmount(amount: number): void;
+  wouldCompleteRoom(amount: number): boolean;
   undoStep(): void;
   resetCount(): void;
 }
@@ -62,9 +65,16 @@ export const useCounterActions = (counter: Counter): CounterActions => {
   const { haptics, roomSync } = useServices();
   const { sessionKey, duaId, roomId, reflectionDate } = counter;
 
-  const readProgress = (): CounterProgress => {
-    const view = roomId === undefined ? undefined : roomSync.store.getState().roomViews[roomId];
-    return getProgress(counter, getSession(sessionKey).count, view?.myShare);
+  const readRoomView = (): RoomView | undefined =>
+    roomId === undefined ? undefined : roomSync.store.getState().roomViews[roomId];
+
+  const readProgress = (): CounterProgress =>
+    getProgress(counter, getSession(sessionKey).count, readRoomView()?.myShare);
+
+  const wouldCompleteRoom = (amount: number): boolean => {
+    const view = readRoomView();
+    if (!view?.myShare) return false;
+    return view.progress.doneCount + clampDelta(view.myShare, amount) >= view.progress.target;
   };
 
   const addAmount = (amount: number): void => {
@@ -89,5 +99,5 @@ export const useCounterActions = (counter: Counter): CounterActions => {
     }
   };
 
-  return { addAmount, undoStep, resetCount: () => resetSession(sessionKey) };
+  return { addAmount, wouldCompleteRoom, undoStep, resetCount: () => resetSession(sessionKey) };
 };

@@ -11,6 +11,11 @@ const foldText = (text: string): string =>
 /** Without spaces, because people split transliterated words differently: "la havle", "lahavle". */
 const foldName = (text: string): string => foldText(text).replace(/ /g, '');
 
+/** Shorter sequences of consonants match too many titles. */
+const MIN_CONSONANT_COUNT = 4;
+
+const removeVowels = (name: string): string => name.replace(/[aeiou]/g, '');
+
 interface SearchEntry {
   titles: string;
   recitedText: string;
@@ -31,6 +36,13 @@ const getSearchEntry = (dua: Dua): SearchEntry => {
   return entry;
 };
 
+/** People spell the vowels of one name in many ways: "ayetel kürsi", "Âyetü'l-Kürsî". */
+const matchTitleConsonants = (duas: readonly Dua[], query: string): Dua[] => {
+  const consonants = removeVowels(foldName(query));
+  if (consonants.length < MIN_CONSONANT_COUNT) return [];
+  return duas.filter((dua) => removeVowels(getSearchEntry(dua).titles).includes(consonants));
+};
+
 /**
  * The duas that contain every word of `query`, title matches first. Case, diacritics and Arabic
  * vowel marks are ignored. A blank `query` matches every dua.
@@ -48,5 +60,6 @@ export const searchDuas = (duas: readonly Dua[], query: string, language: Langua
       textMatches.push(dua);
     }
   }
-  return [...titleMatches, ...textMatches];
+  const matches = [...titleMatches, ...textMatches];
+  return matches.length > 0 ? matches : matchTitleConsonants(duas, query);
 };
