@@ -12,6 +12,8 @@ import { formatVersePosition } from '@/lib/content/verseReference';
 import { formatVerseEndMark } from '@/lib/quran/verseEndMark';
 
 const NO_BREAK_SPACE = '\u00A0';
+/** An opaque highlight would cover the vowel marks that hang from the line above. */
+const HIGHLIGHT_ALPHA = '1A';
 
 interface Props {
   verses: Verse[];
@@ -34,7 +36,7 @@ export const PageText = ({ verses, highlightedVerse }: Props): ReactElement => {
             testID={`verse-${formatVersePosition(verse)}`}
             style={[
               verse.isSajda && { color: colors.accentText },
-              verse === highlightedVerse && { backgroundColor: colors.highlight },
+              verse === highlightedVerse && { backgroundColor: colors.accent + HIGHLIGHT_ALPHA },
             ]}
           >
             {verse.text + NO_BREAK_SPACE}

@@ -30,14 +30,15 @@ export const QuranReader = ({ texts, scope, requestedPosition, roomId }: Props):
   const language = useLanguage();
   const { quranLayout, textSizePercent, showsTranslation } = useReaderPreferencesStore();
   const { index, quran, translation, commentary } = texts;
-  const verses = useMemo(() => selectVerses(quran.items, scope), [quran, scope]);
-  const taskKey = roomId && getTaskKey(roomId, scope.number);
+  const { type, number } = scope;
+  const verses = useMemo(() => selectVerses(quran.items, { type, number }), [quran, type, number]);
+  const taskKey = roomId && getTaskKey(roomId, number);
   const [verse, setVerse] = useCurrentVerse({ index, verses, requestedPosition, taskKey });
 
-  const isSurah = scope.type === 'surah';
+  const isSurah = type === 'surah';
   const title = isSurah
-    ? getSurah(index, scope.number).name[language]
-    : t('quran.part', { part: scope.number });
+    ? getSurah(index, number).name[language]
+    : t('quran.part', { part: number });
   const subtitle = isSurah
     ? t('quran.location', { part: verse.part, page: verse.page })
     : t('quran.verseLocation', {
@@ -76,7 +77,7 @@ export const QuranReader = ({ texts, scope, requestedPosition, roomId }: Props):
           <TaskFooter
             roomId={roomId}
             roomType="hatim"
-            index={scope.number}
+            index={number}
             name={title}
             onCompleted={goBack}
           />

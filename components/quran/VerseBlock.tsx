@@ -64,6 +64,6 @@ export const VerseBlock = ({ index, item, isHighlighted, children }: Props): Rea
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.lg },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginRight: -spacing.md },
   sajda: { flex: 1, alignItems: 'flex-start' },
 });

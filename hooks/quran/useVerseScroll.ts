@@ -1,5 +1,5 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useRef, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 import type { Verse } from '@/lib/content/types';
@@ -9,8 +9,13 @@ import type { ReaderItem } from '@/lib/quran/readerItems';
 /** The current verse is the one this far below the top of the list. */
 const READING_OFFSET = 72;
 const END_TOLERANCE = 8;
+/** For 100 ms after it loads, FlashList undoes any scroll by applying `initialScrollIndex` again. */
+const INITIAL_SCROLL_DURATION_MS = 120;
 
-type ListProps = Pick<FlashListProps<ReaderItem>, 'initialScrollIndex' | 'onLoad' | 'onScroll'> & {
+type ListProps = Pick<
+  FlashListProps<ReaderItem>,
+  'initialScrollIndex' | 'style' | 'onLoad' | 'onScroll'
+> & {
   ref: RefObject<FlashListRef<ReaderItem> | null>;
 };
 
@@ -23,21 +28,26 @@ export const useVerseScroll = (
   const listRef = useRef<FlashListRef<ReaderItem>>(null);
   const isTrackingRef = useRef(false);
   const initialIndex = findItemIndex(items, initialVerse);
+  const initialItem = items[initialIndex];
+  const initialFraction = initialItem ? getVerseFraction(initialItem, initialVerse) : 0;
+  const [isLoaded, setIsLoaded] = useState(false);
+  const [isPositioned, setIsPositioned] = useState(initialFraction === 0);
 
-  // `initialScrollIndex` works from estimated heights. This corrects it with the measured ones.
-  const scrollToInitialVerse = async (): Promise<void> => {
-    const list = listRef.current;
-    const item = items[initialIndex];
-    if (list && item && initialIndex > 0) {
-      const height = list.getLayout(initialIndex)?.height ?? 0;
-      const viewOffset = Math.max(
-        0,
-        height * getVerseFraction(item, initialVerse) - READING_OFFSET,
-      );
-      await list.scrollToIndex({ index: initialIndex, viewOffset, animated: false });
-    }
-    isTrackingRef.current = true;
-  };
+  // `initialScrollIndex` reaches the top of an item, by estimated heights. This goes on to the
+  // verse inside the item, by measured ones.
+  useEffect(() => {
+    if (!isLoaded || isTrackingRef.current) return;
+    const timer = setTimeout(async () => {
+      const list = listRef.current;
+      const height = list?.getLayout(initialIndex)?.height ?? 0;
+      const viewOffset = Math.max(0, height * initialFraction - READING_OFFSET);
+      setIsPositioned(true);
+      if (initialIndex > 0)
+        await list?.scrollToIndex({ index: initialIndex, viewOffset, animated: false });
+      isTrackingRef.current = true;
+    }, INITIAL_SCROLL_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isLoaded, initialIndex, initialFraction]);
 
   const findVerseAtOffset = (list: FlashListRef<ReaderItem>, offset: number): Verse | undefined => {
     const { startIndex, endIndex } = list.computeVisibleIndices();
@@ -67,7 +77,8 @@ export const useVerseScroll = (
   return {
     ref: listRef,
     initialScrollIndex: initialIndex > 0 ? initialIndex : undefined,
-    onLoad: () => void scrollToInitialVerse(),
+    style: { opacity: isPositioned ? 1 : 0 },
+    onLoad: () => setIsLoaded(true),
     onScroll: reportVerse,
   };
 };

@@ -9,7 +9,7 @@ export type ReferenceMatch =
   /** The surah exists but has fewer verses than the query names. */
   | { type: 'missingVerse'; surah: Surah };
 
-const FILLER_WORDS = /\b(sure|suresi|surah|sura|ayet|ayeti|ayah|verse)\b/g;
+const FILLER_WORDS = /\b(sure|suresi|surah|ayet|ayeti|ayah|verse)\b/g;
 const PART_WORDS = ['cuz', 'juz', 'part'];
 const PAGE_WORDS = ['sayfa', 'page'];
 const ARABIC_ARTICLE = /^a(l|n|r|s|t|d|z|sh|dh)-/i;
@@ -45,13 +45,15 @@ const matchVerse = (surah: Surah, verse: number): ReferenceMatch =>
 const matchNumber = (index: QuranIndexPack, number: number, word: string): ReferenceMatch[] => {
   const matches: ReferenceMatch[] = [];
   const surah = index.items[number - 1];
-  const page = index.pages[number];
+  // The printed mushaf has one page more than the index, so its last page opens the index's last.
+  const isPrintedPage = index.parts.some((part) => number <= part.lastPage);
+  const page = isPrintedPage && index.pages[Math.min(number, index.pages.length - 1)];
   if (surah && word === '') matches.push({ type: 'surah', surah });
   if (index.parts[number - 1] && !PAGE_WORDS.includes(word)) {
     matches.push({ type: 'part', part: number });
   }
   if (page && !PART_WORDS.includes(word)) {
-    matches.push({ type: 'page', page: number, position: page.first });
+    matches.push({ type: 'page', page: page.number, position: page.first });
   }
   return matches;
 };
