@@ -10,7 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { RowGroupItem } from '@/components/ui/RowGroupItem';
 import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
-import { searchCities } from '@/lib/cities/citySearch';
+import { findMatchedAlias, searchCities } from '@/lib/cities/citySearch';
 import { getCityName, toPrayerCity, type PrayerCity } from '@/lib/cities/prayerCity';
 import type { CitiesPack, City } from '@/lib/content/types';
 
@@ -36,7 +36,11 @@ export const CityResults = memo(function CityResults({
     <RowGroupItem isFirst={index === 0} isLast={index === cities.length - 1}>
       <Row
         title={getCityName(city, language)}
-        subtitle={[...(city.aliases ?? []), city.region, pack.countries[city.country]?.[language]]
+        subtitle={[
+          findMatchedAlias(city, query),
+          city.region,
+          pack.countries[city.country]?.[language],
+        ]
           .filter(Boolean)
           .join(', ')}
         trailing={city.id === selectedCityId && <Icon name="checkmark-circle" color="primary" />}

@@ -21,9 +21,9 @@ export const MethodChoice = ({ city, method, onChange }: Props): ReactElement =>
   const [mountedAt] = useState(Date.now);
   const today = getZoneDay(city.timeZone, mountedAt);
 
-  const describeMethod = (option: PrayerMethod): string => {
+  const describeMaghrib = (option: PrayerMethod): string => {
     const time = formatClockTime(city.timeZone, calculatePrayerTimes(city, option, today).maghrib);
-    return `${t('prayer.method.maghribToday', { time })}\n${t(`prayer.method.${option}.description`)}`;
+    return t('prayer.method.maghribAt', { time });
   };
 
   return (
@@ -34,7 +34,8 @@ export const MethodChoice = ({ city, method, onChange }: Props): ReactElement =>
             key={option}
             isStrong
             title={t(`prayer.method.${option}.name`)}
-            subtitle={describeMethod(option)}
+            value={describeMaghrib(option)}
+            subtitle={t(`prayer.method.${option}.description`)}
             isSelected={option === method}
             onPress={() => onChange(option)}
           />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { COLUMN_WEIGHTS } from '@/components/prayer/MonthHeadings';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -13,43 +14,20 @@ import type { ReligiousDay } from '@/lib/prayer/religiousDays';
 import { TIME_NAMES, type TimeName } from '@/lib/prayer/types';
 import { formatClockTime } from '@/lib/prayer/zoneTime';
 
-/** The longer headings get wider columns, so that all six fit 320 pt. */
-const COLUMN_WEIGHTS: Record<TimeName, number> = {
-  fajr: 1,
-  sunrise: 1.1,
-  dhuhr: 1,
-  asr: 1,
-  maghrib: 1.2,
-  isha: 1,
-};
-
-export const MonthHeadings = (): ReactElement => {
-  const { t } = useTranslation();
-  return (
-    <View aria-hidden style={[styles.row, styles.cells]}>
-      <View style={styles.date} />
-      {TIME_NAMES.map((name) => (
-        <Text
-          key={name}
-          variant="caption"
-          color="textSecondary"
-          align="center"
-          style={{ flex: COLUMN_WEIGHTS[name] }}
-        >
-          {t(`prayer.names.${name}`)}
-        </Text>
-      ))}
-    </View>
-  );
-};
-
 interface Props extends Pick<ViewProps, 'onLayout'> {
   status: CityPrayerStatus;
   day: EpochDay;
   religiousDays: ReligiousDay[];
+  timeVariant: 'subhead' | 'footnote';
 }
 
-export const MonthRow = ({ status, day, religiousDays, onLayout }: Props): ReactElement => {
+export const MonthRow = ({
+  status,
+  day,
+  religiousDays,
+  timeVariant,
+  onLayout,
+}: Props): ReactElement => {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { colors } = useTheme();
@@ -87,7 +65,7 @@ export const MonthRow = ({ status, day, religiousDays, onLayout }: Props): React
         {TIME_NAMES.map((name) => (
           <Text
             key={name}
-            variant={isToday ? 'footnoteStrong' : 'footnote'}
+            variant={isToday ? `${timeVariant}Strong` : timeVariant}
             color={color}
             align="center"
             style={[styles.time, { flex: COLUMN_WEIGHTS[name] }]}
@@ -108,6 +86,6 @@ export const MonthRow = ({ status, day, religiousDays, onLayout }: Props): React
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.xs, borderRadius: radii.cell },
   cells: { flexDirection: 'row', alignItems: 'center' },
-  date: { flex: 0.85, alignItems: 'center' },
+  date: { flex: COLUMN_WEIGHTS.date, alignItems: 'center' },
   time: { fontVariant: ['tabular-nums'] },
 });

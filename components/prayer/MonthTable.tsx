@@ -8,7 +8,8 @@ import {
 } from 'react-native';
 
 import { useScreenPadding } from '@/components/navigation/Screen';
-import { MonthHeadings, MonthRow } from '@/components/prayer/MonthRow';
+import { MonthHeadings } from '@/components/prayer/MonthHeadings';
+import { MonthRow } from '@/components/prayer/MonthRow';
 import { spacing } from '@/constants/theme';
 import type { CityPrayerStatus } from '@/hooks/prayer/usePrayerStatus';
 import type { EpochDay } from '@/lib/prayer/epochDay';
@@ -16,6 +17,7 @@ import { listUpcomingReligiousDays } from '@/lib/prayer/religiousDays';
 
 /** At the normal text size. With larger text the table scrolls sideways. */
 const MIN_TABLE_WIDTH = 320;
+const MIN_WIDTH_FOR_LARGER_TIMES = 375;
 
 interface Props {
   status: CityPrayerStatus;
@@ -41,6 +43,7 @@ export const MonthTable = ({ status, days }: Props): ReactElement => {
               key={day}
               status={status}
               day={day}
+              timeVariant={width >= MIN_WIDTH_FOR_LARGER_TIMES * fontScale ? 'subhead' : 'footnote'}
               religiousDays={religiousDays.filter(
                 ({ firstDay, lastDay }) => firstDay <= day && day <= lastDay,
               )}

@@ -28,20 +28,23 @@ export const useQiblaCompass = (target: QiblaTarget): QiblaCompass => {
     compass.isAvailable().then(setIsAvailable, () => setIsAvailable(false));
   }, [compass]);
 
+  useEffect(() => {
+    if (state === 'aligned') haptics.playSuccess();
+  }, [haptics, state]);
+
   useFocusEffect(
     useCallback(() => {
       if (!isAvailable) return;
       let previous: QiblaReading | undefined;
       return compass.subscribe((sample) => {
         const reading = updateQiblaReading(target, sample, previous);
-        if (reading.state === 'aligned' && previous?.state !== 'aligned') haptics.playSuccess();
         // After a refocus the dial may be whole turns from the first reading, so it must not spring.
         heading.set(previous ? withSpring(reading.heading, springs.gentle) : reading.heading);
         setState(reading.state);
         setRotation(Math.round(reading.rotation));
         previous = reading;
       });
-    }, [compass, haptics, heading, isAvailable, target]),
+    }, [compass, heading, isAvailable, target]),
   );
 
   return { state: isAvailable === false ? 'unavailable' : state, rotation, heading };

@@ -16,6 +16,8 @@ const indexes = new WeakMap<CitiesPack, IndexEntry[]>();
 
 const removeSpaces = (text: string): string => text.replace(/ /g, '');
 
+const foldName = (name: string): string => removeSpaces(foldForSearch(name));
+
 const listNames = ({ name, turkishName, aliases = [], country }: City): string[] => {
   const names = [name, ...(turkishName ? [turkishName] : []), ...aliases];
   if (country === 'TR' || !/[äöü]/.test(name)) return names;
@@ -52,9 +54,9 @@ const getIndex = (pack: CitiesPack): IndexEntry[] => {
 };
 
 /**
- * Best match first: a whole name, the start of a name, the starts of words ("eregli konya"), then
- * any part of a name ("urfa"). Within each, Turkish province centres lead, then larger cities. An
- * empty `query` lists the province centres.
+ * Best match first: a whole name, the start of a name, the end of a province's name ("urfa"), the
+ * starts of words ("eregli konya"), then any part of a name. Within each, Turkish province centres
+ * lead, then larger cities. An empty `query` lists the province centres.
  */
 export const searchCities = (pack: CitiesPack, query: string): City[] => {
   const foldedQuery = foldForSearch(query);
@@ -67,7 +69,7 @@ export const searchCities = (pack: CitiesPack, query: string): City[] => {
   const matchers: ((entry: IndexEntry) => boolean)[] = [
     ({ names }) => names.includes(wholeName),
     ({ names }) => names.includes(nameStart),
-    ({ names, city }) => city.isProvinceCentre === true && names.includes(namePart),
+    ({ city }) => city.isProvinceCentre === true && foldName(city.name).endsWith(namePart),
     ({ words }) => wordStarts.every((wordStart) => words.includes(wordStart)),
     ({ names }) => names.includes(namePart),
   ];
@@ -80,4 +82,11 @@ export const searchCities = (pack: CitiesPack, query: string): City[] => {
     }
   }
   return [...results];
+};
+
+/** The alias through which `query` found `city`, if its own name does not explain the match. */
+export const findMatchedAlias = (city: City, query: string): string | undefined => {
+  const namePart = foldName(query);
+  const isMatch = (name: string): boolean => foldName(name).includes(namePart);
+  return isMatch(city.name) ? undefined : city.aliases?.find(isMatch);
 };

@@ -1,4 +1,4 @@
-import { searchCities } from '@/lib/cities/citySearch';
+import { findMatchedAlias, searchCities } from '@/lib/cities/citySearch';
 import { getCityName } from '@/lib/cities/prayerCity';
 import { citiesPack } from '@/test/support/cities';
 
@@ -52,5 +52,15 @@ describe('searchCities', () => {
 
   it.each(['qqqq', '.*+\\', '|'])('finds nothing for "%s"', (query) => {
     expect(search(query)).toEqual([]);
+  });
+});
+
+describe('findMatchedAlias', () => {
+  it.each([
+    ['izmit', 'İzmit'],
+    ['kocaeli', undefined],
+    ['', undefined],
+  ])('explains Kocaeli as a result of "%s" with %s', (query, expected) => {
+    expect(findMatchedAlias(search('kocaeli')[0], query)).toBe(expected);
   });
 });
