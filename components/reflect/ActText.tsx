@@ -14,7 +14,9 @@ const ZikirActText = ({ duaId, count }: { duaId: string; count: number }): strin
   const dua = findDua(usePack('duas').pack?.items ?? [], duaId);
   if (!dua) return t('reflect.act.unknownDua', { count });
   const values = { count, title: dua.title[language] };
-  return isShortPhrase(dua) ? t('reflect.act.phrase', values) : t('reflect.act.dua', values);
+  // In the other categories a title describes the dua, and is not the words that are said.
+  const isTitleSpoken = isShortPhrase(dua) && ['tesbihat', 'group'].includes(dua.category);
+  return isTitleSpoken ? t('reflect.act.phrase', values) : t('reflect.act.dua', values);
 };
 
 const ReadActText = ({ reference }: { reference: string }): string => {
