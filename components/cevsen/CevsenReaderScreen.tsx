@@ -52,6 +52,14 @@ export const CevsenReaderScreen = ({ sectionId, roomId }: Props): ReactElement =
     }, [isTask, sectionId]),
   );
 
+  const getHeadings = (): { title: string; subtitle: string } => {
+    // The name of the closing prayer is too long for a title on a narrow screen.
+    if (sectionId === 'closing') return { title: t('cevsen.title'), subtitle: name };
+    if (share?.isMine)
+      return { title: name, subtitle: t('quran.task.subtitle', { room: share.roomTitle }) };
+    return { title: name, subtitle: share?.roomTitle ?? t('cevsen.title') };
+  };
+
   const footer = task ? (
     <TaskFooter
       {...task}
@@ -70,12 +78,7 @@ export const CevsenReaderScreen = ({ sectionId, roomId }: Props): ReactElement =
 
   return (
     <Screen
-      title={name}
-      subtitle={
-        share?.isMine
-          ? t('quran.task.subtitle', { room: share.roomTitle })
-          : (share?.roomTitle ?? t('cevsen.title'))
-      }
+      {...getHeadings()}
       actions={
         <>
           {!isTask && <BookmarkButton book="cevsen" bookmarkRef={String(sectionId)} name={name} />}

@@ -27,6 +27,7 @@ export const SectionGrid = (): ReactElement => {
       <RowGroup>
         {lastSection !== undefined && <ContinueSectionRow sectionId={lastSection} />}
         <Row
+          isStrong
           icon="moon-outline"
           title={t('cevsen.closing')}
           subtitle={t('cevsen.closingSubtitle')}

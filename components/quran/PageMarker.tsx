@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing, TOUCH_TARGET } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { QuranIndexPack, Verse } from '@/lib/content/types';
+import { comparePositions } from '@/lib/quran/verses';
 
 interface Props {
   index: QuranIndexPack;
@@ -19,7 +20,7 @@ export const PageMarker = ({ index, verse, hasBookmark }: Props): ReactElement =
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { part, page } = verse;
-  const startsPart = index.parts[part - 1]?.firstPage === page;
+  const startsPart = index.parts.some(({ first }) => comparePositions(first, verse) === 0);
   const lineStyle = [
     styles.line,
     { backgroundColor: startsPart ? colors.accent : colors.separator },

@@ -30,7 +30,7 @@ export const QuranListsScreen = ({ initialList }: Props): ReactElement => {
       title={t('quran.title')}
       actions={<SearchButton />}
       pinned={
-        <SegmentedControl
+        <SegmentedControl<QuranList>
           options={QURAN_LISTS.map((value) => ({ value, label: t(`quran.lists.${value}`) }))}
           value={list}
           onChange={setList}

@@ -1,13 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { Stepper } from '@/components/ui/Stepper';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useLanguage';
 import { TEXT_SIZE_PERCENT, useReaderPreferencesStore } from '@/stores/readerPreferencesStore';
 import type { Book } from '@/stores/readingStore';
@@ -41,20 +43,18 @@ export const ReaderOptions = ({ book }: Props): ReactElement => {
           />
         )}
         <RowGroup>
-          <Row
-            title={t('quran.reader.textSize')}
-            trailing={
-              <Stepper
-                {...TEXT_SIZE_PERCENT}
-                label={t('quran.reader.textSize')}
-                value={textSizePercent}
-                valueText={formatPercent(textSizePercent)}
-                onChange={(percent) =>
-                  useReaderPreferencesStore.setState({ textSizePercent: percent })
-                }
-              />
-            }
-          />
+          <View style={styles.textSize}>
+            <Text>{t('quran.reader.textSize')}</Text>{' '}
+            <Stepper
+              {...TEXT_SIZE_PERCENT}
+              label={t('quran.reader.textSize')}
+              value={textSizePercent}
+              valueText={formatPercent(textSizePercent)}
+              onChange={(percent) =>
+                useReaderPreferencesStore.setState({ textSizePercent: percent })
+              }
+            />
+          </View>
           {(!isQuran || quranLayout === 'verses') && (
             <SwitchRow
               title={t(isQuran ? 'quran.reader.translation' : 'cevsen.meaning')}
@@ -67,3 +67,15 @@ export const ReaderOptions = ({ book }: Props): ReactElement => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  // Wraps, so that the stepper moves under its label at large text sizes.
+  textSize: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+});

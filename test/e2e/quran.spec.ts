@@ -38,7 +38,7 @@ test('a jump to 2:282 lands on it, with few verses rendered', async ({ openDevic
 test('reopening the app returns to the same verse', async ({ openDevice }) => {
   const device = await openDevice({ path: '/quran/surah/2?verse=100' });
   await expectVerseAtTop(device, '2:100');
-  await scrollBy(device, 600);
+  await scrollBy(device, 1000);
   await expect.poll(() => readSavedRef(device)).toBe('2:102');
 
   await device.page.goto('/read');

@@ -10,16 +10,7 @@ import { createFakeContentLibrary } from '@/test/fakes/contentLibrary';
 import { createFakePackFiles, readBuiltPack } from '@/test/fakes/packFiles';
 import { renderWithServices } from '@/test/support/renderWithServices';
 
-jest.mock('expo-router', () => ({
-  router: {
-    push: jest.fn(),
-    replace: jest.fn(),
-    setParams: jest.fn(),
-    back: jest.fn(),
-    canGoBack: () => true,
-  },
-  useFocusEffect: (effect) => jest.requireActual('react').useEffect(effect, [effect]),
-}));
+jest.mock('expo-router', () => jest.requireActual('@/test/fakes/expoRouter'));
 
 // Nothing has a size under Jest, so the list would render every verse.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

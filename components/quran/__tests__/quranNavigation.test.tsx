@@ -6,16 +6,7 @@ import { QuranSearchScreen } from '@/components/quran/QuranSearchScreen';
 import { toggleBookmark } from '@/stores/readingStore';
 import { renderWithServices } from '@/test/support/renderWithServices';
 
-jest.mock('expo-router', () => ({
-  router: {
-    push: jest.fn(),
-    replace: jest.fn(),
-    setParams: jest.fn(),
-    back: jest.fn(),
-    canGoBack: () => true,
-  },
-  useFocusEffect: (effect) => jest.requireActual('react').useEffect(effect, [effect]),
-}));
+jest.mock('expo-router', () => jest.requireActual('@/test/fakes/expoRouter'));
 
 beforeEach(() => jest.clearAllMocks());
 

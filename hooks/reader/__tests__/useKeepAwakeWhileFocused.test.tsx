@@ -7,9 +7,7 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
-jest.mock('expo-router', () => ({
-  useFocusEffect: (effect) => jest.requireActual('react').useEffect(effect, [effect]),
-}));
+jest.mock('expo-router', () => jest.requireActual('@/test/fakes/expoRouter'));
 
 beforeEach(() => jest.clearAllMocks());
 
