@@ -48,7 +48,7 @@ export const CurrentTask = ({ view, index, onComplete }: Props): ReactElement =>
         </Text>
       )}
       <View style={styles.actions}>
-        <Chip icon="checkmark" label={t('common.markDone')} onPress={() => onComplete(index)} />
+        <Chip label={t('common.markDone')} onPress={() => onComplete(index)} />
         <Chip label={t('room.task.release')} onPress={() => roomSync.releaseTask(room.id, index)} />
       </View>
     </View>

@@ -3,6 +3,7 @@ import { createRoom, joinRoom } from '@/test/e2e/support/rooms';
 import {
   arrangeTasks,
   createRange,
+  disconnectDevice,
   joinMembers,
   openRoom,
   pressInSheet,
@@ -11,13 +12,8 @@ import {
 
 const OFFLINE_STRIP = 'Offline — changes will sync';
 
-const goOffline = async (device) => {
-  await device.setOffline(true);
-  await expect(device.getText(OFFLINE_STRIP)).toBeVisible();
-};
-
 /** The retry backoff decides when a device notices that the server is back. */
-const goOnline = async (device) => {
+const reconnectDevice = async (device) => {
   await device.setOffline(false);
   await expect(device.getText(OFFLINE_STRIP)).toBeHidden({ timeout: 45_000 });
 };
@@ -77,14 +73,14 @@ test('two devices complete a hatim together, one of them partly offline', async 
   await mehmet.getButton('Take a task · part 2').click();
   await expect(ayse.getButton('Part 2, Being read, Mehmet')).toBeVisible();
 
-  await goOffline(mehmet);
+  await disconnectDevice(mehmet, creator.code);
   await mehmet.getButton('Mark done').click();
   await mehmet.getButton('Take a task · part 3').click();
   await mehmet.getButton('Mark done').click();
   await expect(mehmet.getButton('Part 3, Read, You, Waiting to sync')).toBeVisible();
   await expect(ayse.getText('27 of 30 read')).toBeVisible();
 
-  await goOnline(mehmet);
+  await reconnectDevice(mehmet);
   await expect(ayse.getText('29 of 30 read')).toBeVisible();
   await ayse.getButton('Mark done').click();
   await pressInSheet(ayse, 'Complete the room?', 'Complete');
@@ -96,7 +92,7 @@ test('two devices complete a hatim together, one of them partly offline', async 
 test('a claim lost while offline shows a toast and reverts', async ({ openDevice }) => {
   const creator = await createRoom();
   const device = await openRoom(openDevice, await joinRoom(creator.code, 'Mehmet'));
-  await goOffline(device);
+  await disconnectDevice(device, creator.code);
   await device.getButton('Take a task · part 1').click();
   await expect(device.getButton('Part 1, Being read, You, Waiting to sync')).toBeVisible();
   await creator.write('tasks/claim');
@@ -113,7 +109,7 @@ test('writes queued offline survive a reload and reach the other device', async 
 }) => {
   const creator = await createRoom();
   const mehmet = await openRoom(openDevice, await joinRoom(creator.code, 'Mehmet'));
-  await goOffline(mehmet);
+  await disconnectDevice(mehmet, creator.code);
   await mehmet.getButton('Take a task · part 1').click();
   await mehmet.getButton('Mark done').click();
   await expect(mehmet.getButton('Part 1, Read, You, Waiting to sync')).toBeVisible();
@@ -122,7 +118,7 @@ test('writes queued offline survive a reload and reach the other device', async 
 
   await expect(mehmet.getButton('Part 1, Read, You, Waiting to sync')).toBeVisible();
   await expect(mehmet.getText(OFFLINE_STRIP)).toBeVisible();
-  await goOnline(mehmet);
+  await reconnectDevice(mehmet);
   const ayse = await openRoom(openDevice, creator);
   await expect(ayse.getButton('Part 1, Read, Mehmet')).toBeVisible();
 });

@@ -25,6 +25,7 @@ interface Props {
   caption: string;
   label: string;
   columnCount: number;
+  isOwn: boolean;
   isWaiting: boolean;
   onPress(index: number): void;
 }
@@ -35,6 +36,7 @@ export const BoardTile = memo(function BoardTile({
   caption,
   label,
   columnCount,
+  isOwn,
   isWaiting,
   onPress,
 }: Props): ReactElement {
@@ -56,7 +58,12 @@ export const BoardTile = memo(function BoardTile({
       <View style={[styles.tile, fill && { backgroundColor: colors[fill] }]}>
         {border && (
           <View
-            style={[styles.outline, isWaiting && styles.waiting, { borderColor: colors[border] }]}
+            style={[
+              styles.outline,
+              isWaiting && styles.waiting,
+              { borderColor: colors[border] },
+              isOwn && { backgroundColor: colors.highlight },
+            ]}
           />
         )}
         {!fill && <DoneFill isDone={state === 'done'} borderRadius={radii.control} />}

@@ -53,18 +53,25 @@ export const TaskBoard = ({ view, selection, onOpenTask }: Props): ReactElement 
         </View>
       )}
       <View style={styles.tiles}>
-        {view.tasks.map((task) => (
-          <BoardTile
-            key={task.index}
-            index={task.index}
-            state={selection.indexes.includes(task.index) ? 'selected' : task.state}
-            caption={getAssigneeName(task) ?? t(`room.state.${task.state}`)}
-            label={describeTask(task)}
-            columnCount={columnCount}
-            isWaiting={view.waitingTaskIndexes.includes(task.index)}
-            onPress={canTake && task.state === 'free' ? handleFreeTask : onOpenTask}
-          />
-        ))}
+        {view.tasks.map((task) => {
+          const isSelected = selection.indexes.includes(task.index);
+          return (
+            <BoardTile
+              key={task.index}
+              index={task.index}
+              state={isSelected ? 'selected' : task.state}
+              caption={
+                getAssigneeName(task) ??
+                t(isSelected ? 'room.board.selected' : `room.state.${task.state}`)
+              }
+              label={describeTask(task)}
+              columnCount={columnCount}
+              isOwn={task.assigneeId === view.memberId}
+              isWaiting={view.waitingTaskIndexes.includes(task.index)}
+              onPress={canTake && task.state === 'free' ? handleFreeTask : onOpenTask}
+            />
+          );
+        })}
       </View>
     </View>
   );

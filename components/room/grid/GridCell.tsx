@@ -27,6 +27,8 @@ export const GridCell = memo(function GridCell({
 }: Props): ReactElement {
   const { colors } = useTheme();
   const position = { left: (index - 1) * CELL_SIZE, top: rowIndex * CELL_SIZE };
+  // Covers the dot of the empty cell underneath. The first row is the user's.
+  const rowColor = rowIndex === 0 ? colors.highlight : colors.surface;
 
   return (
     <Pressable
@@ -37,7 +39,13 @@ export const GridCell = memo(function GridCell({
     >
       <View style={styles.mark}>
         {!isDone && (
-          <View style={[styles.outline, isWaiting && styles.waiting, { borderColor: colors.tint }]}>
+          <View
+            style={[
+              styles.outline,
+              isWaiting && styles.waiting,
+              { borderColor: colors.tint, backgroundColor: rowColor },
+            ]}
+          >
             {isWaiting && <Icon name="time-outline" size={16} color="tint" />}
           </View>
         )}

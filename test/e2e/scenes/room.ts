@@ -5,6 +5,7 @@ import {
   arrangeTasks,
   chooseMenuAction,
   createRange,
+  disconnectDevice,
   joinMembers,
   openRoom,
   selectRoomTab,
@@ -79,9 +80,9 @@ export const scenes = {
     return device;
   },
   offline: async (openDevice) => {
-    const device = await openHatim(openDevice);
-    await device.setOffline(true);
-    await device.getText(device.t('common.offline')).waitFor();
+    const creator = await arrangeHatim();
+    const device = await openRoom(openDevice, creator);
+    await disconnectDevice(device, creator.code);
     await device.getButton(device.t('room.task.release')).click();
     await device.getButton(device.t('room.hatim.takeNext', { index: 5 })).click();
     await device.getButton(device.t('room.hatim.takeNext', { index: 21 })).click();

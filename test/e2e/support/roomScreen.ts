@@ -44,6 +44,17 @@ export const openRoom = async (
   return device;
 };
 
+/**
+ * Takes the device offline once its socket is connected, which a member who joins after the room
+ * was opened shows by appearing. The dropped socket then brings up the offline strip at once.
+ */
+export const disconnectDevice = async (device: Device, code: string): Promise<void> => {
+  await joinRoom(code, 'Selim');
+  await device.getButton('Selim').waitFor();
+  await device.setOffline(true);
+  await device.getText(device.t('common.offline')).waitFor();
+};
+
 export const getSheet = (device: Device, title: string): Locator =>
   device.page.getByRole('dialog', { name: title, exact: true });
 
