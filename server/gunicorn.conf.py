@@ -4,6 +4,7 @@ gunicorn itself reads WEB_CONCURRENCY (the process count) and PORT. The applicat
 inside workers: psycopg blocks the whole process if it is imported before gevent's monkey-patching.
 """
 
+import gc
 import os
 import resource
 from typing import Any
@@ -41,3 +42,7 @@ def post_worker_init(worker: Any) -> None:
         close_sockets()
 
     gevent.spawn(close_sockets_on_shutdown)
+    # A full collection pauses every socket, so make it rare and exempt the imported modules.
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(10_000, 20, 20)

@@ -5,7 +5,6 @@ from collections.abc import Iterable
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask import Flask
-from flask.json.provider import DefaultJSONProvider
 from flask_cors import CORS
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -18,11 +17,7 @@ from halka.logs import configure_logging
 from halka.rate_limits import init_rate_limits
 from halka.realtime.sockets import init_sockets
 from halka.rooms import routes
-
-
-
-class UnsortedJsonProvider(DefaultJSONProvider):
-    sort_keys = False
+from halka.serialization import ResponseJsonProvider
 
 
 def disable_websocket_compression(application: WSGIApplication) -> WSGIApplication:
@@ -40,7 +35,7 @@ def create_app(settings: Settings | None = None) -> Flask:
     configure_logging()
     app = Flask("halka")
     app.config["SETTINGS"] = settings
-    app.json = UnsortedJsonProvider(app)
+    app.json = ResponseJsonProvider(app)
 
     init_database(app, settings)
     init_rate_limits(app, settings)
@@ -60,7 +55,8 @@ def create_app(settings: Settings | None = None) -> Flask:
     app.register_blueprint(invites.blueprint)
     app.cli.add_command(purge_rooms)
 
-    proxy_count = settings.trusted_proxy_count
-    application = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)
+    application: WSGIApplication = app.wsgi_app
+    if proxy_count := settings.trusted_proxy_count:
+        application = ProxyFix(application, x_for=proxy_count, x_proto=proxy_count)
     app.wsgi_app = disable_websocket_compression(application)  # type: ignore[method-assign,assignment]
     return app

@@ -24,8 +24,8 @@ class Settings:
     play_store_url: str | None
     allowed_origins: list[str]
     trusted_proxy_count: int
-    room_creation_limit: str
-    failed_join_limit: str
+    room_creation_limit: limits.RateLimitItem
+    failed_join_limit: limits.RateLimitItem
 
 
 def read_settings(environment: Mapping[str, str]) -> Settings:
@@ -64,14 +64,12 @@ def parse_integer(values: Mapping[str, str], name: str, default: int, minimum: i
     return int(text)
 
 
-def parse_limit(values: Mapping[str, str], name: str, default: str) -> str:
-    """Validate at start-up: Flask-Limiter would log a malformed limit and then not enforce it."""
+def parse_limit(values: Mapping[str, str], name: str, default: str) -> limits.RateLimitItem:
     text = values.get(name, default)
     try:
-        limits.parse_many(text)
+        return limits.parse(text)
     except ValueError:
         raise SystemExit(f"{name} must be a rate such as {default!r}, not {text!r}.") from None
-    return text
 
 
 def get_settings() -> Settings:

@@ -1,48 +1,26 @@
 """The engine, and the transactions that services run in."""
 
-from collections import deque
 from collections.abc import Iterator
 from contextlib import contextmanager
+from dataclasses import dataclass
+from typing import Literal
 
 from flask import Flask, current_app
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from gevent.event import Event
-from sqlalchemy import Connection
+from sqlalchemy import Connection, Engine
 
 from halka.config import SERVER_DIRECTORY, Settings
-from halka.errors import ApiError, ErrorCode
+from halka.semaphore import FairSemaphore
 from halka.tables import metadata
-
-# Below the app's 10 s request timeout, so that no work is done for a client that gave up.
-QUEUE_TIMEOUT_SECONDS = 5
 
 db = SQLAlchemy(metadata=metadata)
 
 
-class FairSemaphore:
-    """Admits in arrival order. The pool lets a newcomer overtake waiters, which inflates p99."""
-
-    def __init__(self, capacity: int) -> None:
-        self.available_count = capacity
-        self.waiters: deque[Event] = deque()
-
-    def __enter__(self) -> None:
-        if self.available_count > 0:
-            self.available_count -= 1
-            return
-        waiter = Event()
-        self.waiters.append(waiter)
-        waiter.wait(QUEUE_TIMEOUT_SECONDS)
-        if not waiter.is_set():
-            self.waiters.remove(waiter)
-            raise ApiError(ErrorCode.UNAVAILABLE)
-
-    def __exit__(self, *exception_info: object) -> None:
-        if self.waiters:
-            self.waiters.popleft().set()
-        else:
-            self.available_count += 1
+@dataclass(frozen=True)
+class Database:
+    engine: Engine
+    pool_semaphore: FairSemaphore
 
 
 def init_database(app: Flask, settings: Settings) -> None:
@@ -60,20 +38,18 @@ def init_database(app: Flask, settings: Settings) -> None:
     }
     db.init_app(app)
     Migrate(app, db, directory=str(SERVER_DIRECTORY / "migrations"))
-    app.extensions["pool_semaphore"] = FairSemaphore(settings.database_pool_size)
+    with app.app_context():
+        app.extensions["database"] = Database(db.engine, FairSemaphore(settings.database_pool_size))
 
 
 @contextmanager
-def begin_transaction() -> Iterator[Connection]:
+def begin_transaction(
+    isolation_level: Literal["REPEATABLE READ"] | None = None,
+) -> Iterator[Connection]:
     """Commit on exit, or roll back on an exception."""
-    with current_app.extensions["pool_semaphore"], db.engine.begin() as connection:
+    database: Database = current_app.extensions["database"]
+    with database.pool_semaphore, database.engine.connect() as connection:
+        if isolation_level is not None:
+            connection.execution_options(isolation_level=isolation_level)
         yield connection
-
-
-@contextmanager
-def begin_consistent_read() -> Iterator[Connection]:
-    """Begin a transaction whose statements all see the database at one instant."""
-    with current_app.extensions["pool_semaphore"], db.engine.connect() as connection:
-        connection.execution_options(isolation_level="REPEATABLE READ")
-        with connection.begin():
-            yield connection
+        connection.commit()

@@ -73,8 +73,9 @@ class ApiError(Exception):
 class InvalidFieldError(ApiError):
     def __init__(self, field: str, reason: str) -> None:
         super().__init__(ErrorCode.VALIDATION_FAILED)
-        self.field = field
-        self.message = f"{field}: {reason}"
+        # An unknown field's name comes from the request, and may not be encodable.
+        self.field = field.encode(errors="replace").decode()
+        self.message = f"{self.field}: {reason}"
 
     def build_body(self) -> dict[str, str]:
         return {**super().build_body(), "field": self.field}

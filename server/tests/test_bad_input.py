@@ -29,6 +29,7 @@ from tests.support.api import build_room_body, generate_id, get_invalid_field, g
         ({"type": "zikir", "zikirText": "a" * 1001, "target": 1}, "zikirText"),
         ({"duaDate": "2027-02-30"}, "duaDate"),
         ({"duaDate": 5}, "duaDate"),
+        ({"\ud800": 1}, "?"),
         ({"creatorId": generate_id()}, "creatorId"),
     ],
     ids=lambda value: ascii(value)[:30] if isinstance(value, str) else "",

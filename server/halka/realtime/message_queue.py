@@ -17,6 +17,7 @@ from socketio import PubSubManager
 
 from halka.logs import logger
 from halka.realtime.channels import unsubscribe_member
+from halka.serialization import encode_json
 
 RETRY_INTERVAL_SECONDS = 0.5
 SOCKET_TIMEOUT_SECONDS = 5
@@ -37,7 +38,7 @@ class RedisMessageQueue(PubSubManager):
         )
         self.on_subscribed = on_subscribed
         # A long outage drops the oldest events; clients recover them with their periodic fetch.
-        self.unsent_messages: deque[str] = deque(maxlen=MAX_UNSENT_MESSAGE_COUNT)
+        self.unsent_messages: deque[bytes] = deque(maxlen=MAX_UNSENT_MESSAGE_COUNT)
         self.has_unsent_messages = Event()
         gevent.spawn(self.send_messages)
 
@@ -63,7 +64,7 @@ class RedisMessageQueue(PubSubManager):
                 logger.warning("Events not published to Redis: %s", type(error).__name__)
 
     def _publish(self, data: dict[str, Any]) -> None:
-        self.unsent_messages.append(json.dumps(data))
+        self.unsent_messages.append(encode_json(data))
         self.has_unsent_messages.set()
 
     def _listen(self) -> Iterator[dict[str, Any]]:

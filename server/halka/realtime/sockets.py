@@ -21,6 +21,7 @@ from halka.realtime.channels import socketio
 from halka.realtime.message_queue import RedisMessageQueue
 from halka.rooms.queries import IS_ACTIVE, get_active_caller, get_room
 from halka.schemas.requests import RoomReferenceSchema
+from halka.serialization import SocketJson
 from halka.tables import member
 
 MAX_MESSAGE_BYTES = 4096
@@ -114,6 +115,7 @@ def init_sockets(app: Flask, settings: Settings) -> None:
         transports=["websocket"],
         cors_allowed_origins=partial(is_origin_allowed, settings),
         max_http_buffer_size=MAX_MESSAGE_BYTES,
+        json=SocketJson,
         manage_session=False,
         logger=logger,
         engineio_logger=logger,

@@ -25,6 +25,7 @@ from halka.rooms.writes import (
     INCREMENT_REVISION,
     LockedRoom,
     Write,
+    get_room_semaphore,
     require_creator,
     require_open,
     sequenced_write,
@@ -111,7 +112,7 @@ def deactivate_member(write: Write, member_id: UUID, state: MemberState) -> Room
 
 def join_room(code: str, participant_hash: bytes, nickname: str) -> RoomState:
     changes = None
-    with begin_transaction() as connection:
+    with get_room_semaphore(code), begin_transaction() as connection:
         row = connection.execute(LOCK_ROOM_BY_CODE, {"room_code": code}).first()
         if row is None:
             raise ApiError(ErrorCode.ROOM_NOT_FOUND)

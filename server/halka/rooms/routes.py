@@ -4,7 +4,7 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from halka.rate_limits import limit_failed_joins, limit_room_creation
+from halka.rate_limits import count_failed_join, count_room_creation
 from halka.records import Room, RoomState, ZikirDeltaResult
 from halka.rooms import creation, lifecycle, members, snapshots, tasks, zikir
 from halka.rooms.blueprint import blueprint, declare_route, declare_write, get_participant_hash
@@ -23,21 +23,21 @@ def list_rooms() -> dict[str, list[Room]]:
 
 
 @declare_route("POST", "")
-@limit_room_creation
 @blueprint.arguments(requests.CreateRoomSchema(), as_kwargs=True)
 @blueprint.response(200, RoomStateSchema)
 def create_room(nickname: str, **details: Any) -> RoomState:
     """Create a room whose first member is the caller."""
+    count_room_creation()
     return creation.create_room(creation.RoomDetails(**details), get_participant_hash(), nickname)
 
 
 @declare_route("POST", "/join")
-@limit_failed_joins
 @blueprint.arguments(requests.JoinRoomSchema(), as_kwargs=True)
 @blueprint.response(200, RoomStateSchema)
 def join_room(code: str, nickname: str) -> RoomState:
     """Join by code. Joining twice returns the same membership."""
-    return members.join_room(code, get_participant_hash(), nickname)
+    with count_failed_join():
+        return members.join_room(code, get_participant_hash(), nickname)
 
 
 @declare_route("GET", "/<roomId>")
@@ -56,11 +56,11 @@ def delete_room(room_id: UUID) -> None:
 
 
 @declare_route("POST", "/<roomId>/restart")
-@limit_room_creation
 @blueprint.arguments(requests.RestartRoomSchema(), as_kwargs=True)
 @blueprint.response(200, RoomStateSchema)
 def restart_room(room_id: UUID, id: UUID, rotate_tasks: bool) -> RoomState:
     """Create a finished room's successor, and return its snapshot (creator)."""
+    count_room_creation()
     return creation.restart_room(room_id, get_participant_hash(), id, rotate_tasks)
 
 

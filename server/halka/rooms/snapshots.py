@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import BigInteger, bindparam, select
 
-from halka.database import begin_consistent_read, begin_transaction
+from halka.database import begin_transaction
 from halka.records import Member, Room, RoomState, RoomType, Task, ZikirShare
 from halka.rooms.queries import (
     IS_ACTIVE,
@@ -48,7 +48,8 @@ SELECT_CALLER_ROOMS = (
 
 def read_snapshot(room_id: UUID, participant_hash: bytes, since_revision: int = 0) -> RoomState:
     """Return the room, and its records that changed after `since_revision`."""
-    with begin_consistent_read() as connection:
+    # The revision, the sequence and the records must all be of one instant.
+    with begin_transaction("REPEATABLE READ") as connection:
         current_room = get_room(connection, room_id)
         caller = get_active_caller(connection, room_id, participant_hash)
         state = RoomState(current_room, [], [], [], caller.member_id, caller.last_sequence)

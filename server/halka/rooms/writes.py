@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from functools import wraps
 from typing import Any, Concatenate, ParamSpec
 from uuid import UUID
+from weakref import WeakValueDictionary
 
 from sqlalchemy import Connection, CursorResult, Executable, update
 
@@ -21,9 +22,15 @@ from halka.rooms.queries import (
     get_active_caller,
 )
 from halka.rooms.snapshots import read_snapshot
+from halka.semaphore import FairSemaphore
 from halka.tables import CURRENT_TIME, member, room
 
 Arguments = ParamSpec("Arguments")
+
+# One write holds a room's lock while the next waits for it. More would only occupy connections
+# that other rooms need.
+MAX_CONNECTIONS_PER_ROOM = 2
+room_semaphores: WeakValueDictionary[UUID | str, FairSemaphore] = WeakValueDictionary()
 
 INCREMENT_REVISION = (
     update(room)
@@ -69,6 +76,10 @@ class LockedRoom:
 class Write(LockedRoom):
     caller_id: UUID
     sequence: int
+
+
+def get_room_semaphore(id_or_code: UUID | str) -> FairSemaphore:
+    return room_semaphores.setdefault(id_or_code, FairSemaphore(MAX_CONNECTIONS_PER_ROOM))
 
 
 def lock_room(connection: Connection, room_id: UUID) -> Room:
@@ -127,7 +138,7 @@ def sequenced_write(
         def run_write(
             request: WriteRequest, /, *args: Arguments.args, **kwargs: Arguments.kwargs
         ) -> RoomState:
-            with begin_transaction() as connection:
+            with get_room_semaphore(request.room_id), begin_transaction() as connection:
                 write = begin_write(connection, request)
                 if write is None:
                     get_active_caller(connection, request.room_id, request.participant_hash)

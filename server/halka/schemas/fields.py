@@ -1,9 +1,9 @@
-"""Field types and the base class that the schemas share."""
+"""Field types and the base classes that the schemas share."""
 
 import re
 from collections.abc import Mapping
-from datetime import UTC, datetime
 from enum import StrEnum
+from functools import cached_property
 from typing import Any
 
 from marshmallow import Schema, ValidationError, fields, validate
@@ -33,6 +33,37 @@ class RequestSchema(CamelCaseSchema):
         while isinstance(reasons, Mapping):
             reasons = next(iter(reasons.values()))
         raise InvalidFieldError("body" if field == "_schema" else field, reasons[0])
+
+
+class RecordSchema(CamelCaseSchema):
+    """Serializes a class of halka.records by renaming its attributes.
+
+    halka.serialization encodes the ids and dates. marshmallow's own dump, at several calls a
+    field, took a tenth of a write's CPU time and most of a snapshot's.
+    """
+
+    @cached_property
+    def names_by_key(self) -> dict[str, str]:
+        return {str(field.data_key): name for name, field in self.dump_fields.items()}
+
+    @cached_property
+    def nested_schemas_by_key(self) -> dict[str, Schema]:
+        return {
+            str(field.data_key): field.schema
+            for field in self.dump_fields.values()
+            if isinstance(field, fields.Nested)
+        }
+
+    def dump_record(self, record: object) -> dict[str, Any]:
+        values = {key: getattr(record, name) for key, name in self.names_by_key.items()}
+        for key, schema in self.nested_schemas_by_key.items():
+            values[key] = schema.dump(values[key])
+        return values
+
+    def dump(self, obj: Any, *, many: bool | None = None) -> Any:
+        if many or self.many:
+            return [self.dump_record(record) for record in obj]
+        return self.dump_record(obj)
 
 
 class Text(fields.String):
@@ -79,15 +110,3 @@ class BoundedInteger(fields.Integer):
 class Choice(fields.String):
     def __init__(self, choices: type[StrEnum]) -> None:
         super().__init__(required=True, validate=validate.OneOf([item.value for item in choices]))
-
-
-class Timestamp(fields.DateTime):
-    """UTC with millisecond precision, the one format that every JavaScript engine must parse."""
-
-    def __init__(self, allow_none: bool = False) -> None:
-        super().__init__(required=True, allow_none=allow_none)
-
-    def _serialize(self, value: datetime | None, *args: Any, **kwargs: Any) -> str | None:
-        if value is None:
-            return None
-        return value.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")

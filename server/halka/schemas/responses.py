@@ -4,7 +4,7 @@ from marshmallow import fields, validate
 
 from halka.errors import ErrorCode
 from halka.records import RoomStatus, RoomType, TaskState
-from halka.schemas.fields import CamelCaseSchema, Choice, Timestamp
+from halka.schemas.fields import CamelCaseSchema, Choice, RecordSchema
 
 
 class ErrorSchema(CamelCaseSchema):
@@ -13,7 +13,7 @@ class ErrorSchema(CamelCaseSchema):
     field = fields.String(metadata={"description": "The invalid field, for validation_failed."})
 
 
-class RoomSchema(CamelCaseSchema):
+class RoomSchema(RecordSchema):
     id = fields.UUID(required=True)
     code = fields.String(required=True)
     title = fields.String(required=True)
@@ -25,42 +25,42 @@ class RoomSchema(CamelCaseSchema):
     status = Choice(RoomStatus)
     dua_date = fields.Date(required=True, allow_none=True)
     next_room_id = fields.UUID(required=True, allow_none=True)
-    created_at = Timestamp()
-    updated_at = Timestamp()
+    created_at = fields.DateTime(required=True)
+    updated_at = fields.DateTime(required=True)
     revision = fields.Integer(required=True)
 
 
-class MemberSchema(CamelCaseSchema):
+class MemberSchema(RecordSchema):
     id = fields.UUID(required=True)
     room_id = fields.UUID(required=True)
     nickname = fields.String(required=True)
-    joined_at = Timestamp()
+    joined_at = fields.DateTime(required=True)
     removed = fields.Boolean(required=True, metadata={"description": "Was removed, or left."})
     has_app = fields.Boolean(required=True)
     revision = fields.Integer(required=True)
 
 
-class TaskSchema(CamelCaseSchema):
+class TaskSchema(RecordSchema):
     room_id = fields.UUID(required=True)
     index = fields.Integer(required=True)
     assignee_id = fields.UUID(required=True, allow_none=True)
     state = Choice(TaskState)
-    done_at = Timestamp(allow_none=True)
+    done_at = fields.DateTime(required=True, allow_none=True)
     revision = fields.Integer(required=True)
 
 
-class ZikirShareSchema(CamelCaseSchema):
+class ZikirShareSchema(RecordSchema):
     room_id = fields.UUID(required=True)
     member_id = fields.UUID(required=True)
     share = fields.Integer(required=True)
     count = fields.Integer(required=True)
     last_delta_sequence = fields.Integer(required=True)
     last_applied_delta = fields.Integer(required=True)
-    updated_at = Timestamp()
+    updated_at = fields.DateTime(required=True)
     revision = fields.Integer(required=True)
 
 
-class RoomChangesSchema(CamelCaseSchema):
+class RoomChangesSchema(RecordSchema):
     room = fields.Nested(RoomSchema, required=True)
     members = fields.Nested(MemberSchema, many=True, required=True)
     tasks = fields.Nested(TaskSchema, many=True, required=True)

@@ -160,6 +160,7 @@ section p {
   display: flex;
   flex-wrap: wrap;
   gap: 12px;
+  white-space: nowrap;
   margin-top: 16px;
 }
 
