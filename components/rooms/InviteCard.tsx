@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { CodeTiles } from '@/components/rooms/CodeTiles';
@@ -14,6 +14,8 @@ import { useInviteActions } from '@/hooks/rooms/useInviteActions';
 import type { Room } from '@/lib/api/types';
 
 const QR_CODE_SIZE = 164;
+/** Under this height the QR code would push Share and Copy out of view, so they come first. */
+const SHORT_SCREEN_HEIGHT = 720;
 
 interface Props {
   room: Room;
@@ -22,6 +24,19 @@ interface Props {
 export const InviteCard = ({ room }: Props): ReactElement => {
   const { t } = useTranslation();
   const { link, shareInvite, copyCode } = useInviteActions(room);
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+
+  const buttons = (
+    <ButtonRow>
+      <Button label={t('rooms.invite.share')} icon="share-outline" onPress={shareInvite} />
+      <Button
+        label={t('rooms.invite.copy')}
+        icon="copy-outline"
+        variant="secondary"
+        onPress={copyCode}
+      />
+    </ButtonRow>
+  );
 
   return (
     <Card style={styles.card}>
@@ -29,6 +44,7 @@ export const InviteCard = ({ room }: Props): ReactElement => {
         {t('rooms.invite.code')}
       </Overline>
       <CodeTiles code={room.code} />
+      {isShortScreen && buttons}
       <View accessible role="img" aria-label={t('rooms.invite.qrCode')} style={styles.qrCode}>
         <QRCode
           value={link}
@@ -40,15 +56,7 @@ export const InviteCard = ({ room }: Props): ReactElement => {
       <Text variant="subhead" color="textSecondary" align="center">
         {t('rooms.invite.hint')}
       </Text>
-      <ButtonRow>
-        <Button label={t('rooms.invite.share')} icon="share-outline" onPress={shareInvite} />
-        <Button
-          label={t('rooms.invite.copy')}
-          icon="copy-outline"
-          variant="secondary"
-          onPress={copyCode}
-        />
-      </ButtonRow>
+      {!isShortScreen && buttons}
     </Card>
   );
 };

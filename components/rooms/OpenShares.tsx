@@ -1,8 +1,10 @@
-import { router } from 'expo-router';
+import { useNavigation } from 'expo-router';
+import type { NavigationProp, ParamListBase } from 'expo-router/react-navigation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DuaReminderPrompt } from '@/components/rooms/DuaReminderPrompt';
 import { RoomActions } from '@/components/rooms/RoomActions';
 import { RoomsLoadError } from '@/components/rooms/RoomsLoadError';
 import { TaskShareRow } from '@/components/rooms/TaskShareRow';
@@ -19,8 +21,6 @@ import { useRoomViews } from '@/hooks/sync/useRoomViews';
 import { useSyncState } from '@/hooks/sync/useSyncState';
 import { hasOpenShare, type RoomView } from '@/lib/sync/roomView';
 
-const openRoomList = (): void => router.navigate('/rooms');
-
 const renderShareRow = (view: RoomView): ReactElement | null => {
   const { room, myShare } = view;
   if (room.type !== 'zikir') return <TaskShareRow key={room.id} view={view} type={room.type} />;
@@ -33,6 +33,11 @@ export const OpenShares = (): ReactElement => {
   const loadStatus = useSyncState((state) => state.loadStatus);
   const views = useRoomViews();
   const shareRows = views.filter(hasOpenShare).map(renderShareRow);
+  const navigation = useNavigation<NavigationProp<ParamListBase>>();
+
+  // `router.navigate` would push a second list onto whatever the Rooms tab has open.
+  const openRoomList = (): void =>
+    navigation.navigate('(rooms)', { screen: 'rooms/index', pop: true });
   const allRoomsAction = { label: t('rooms.shares.allRooms'), onPress: openRoomList };
 
   const renderContent = (): ReactElement => {
@@ -67,6 +72,7 @@ export const OpenShares = (): ReactElement => {
   return (
     <Section title={t('rooms.shares.title')} action={views.length > 0 ? allRoomsAction : undefined}>
       {renderContent()}
+      <DuaReminderPrompt />
     </Section>
   );
 };

@@ -1,7 +1,8 @@
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { runOnEachForeground } from '@/hooks/prayer/runOnEachForeground';
 import { showToast } from '@/hooks/showToast';
 import { useSyncState } from '@/hooks/sync/useSyncState';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -31,23 +32,49 @@ export const useDuaReminders = (): void => {
 
   useEffect(() => {
     if (serializedPlan === null) return;
-    scheduleReminders(services).catch(showFailure);
     // The permission or the time zone may have changed in the system's settings.
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') scheduleReminders(services).catch(showFailure);
-    });
-    return () => subscription.remove();
+    return runOnEachForeground(() => void scheduleReminders(services).catch(showFailure));
   }, [services, serializedPlan, language]);
 };
+
+const enableReminders = (services: Services): Promise<void> =>
+  services.notifications
+    .requestPermission(getDuaReminderGroup())
+    .then(() => scheduleReminders(services))
+    .catch(showFailure);
 
 /** Returns a function that asks for notification permission if `room` has a dua date. */
 export const useDuaReminderPermission = (): ((room: Room) => void) => {
   const services = useServices();
   return (room) => {
-    if (room.duaDate === null || room.status !== 'open') return;
-    services.notifications
-      .requestPermission(getDuaReminderGroup())
-      .then(() => scheduleReminders(services))
-      .catch(showFailure);
+    if (room.duaDate !== null && room.status === 'open') void enableReminders(services);
   };
+};
+
+const hasUpcomingReminder = ({ roomViews }: SyncState): boolean =>
+  planDuaReminders(Object.values(roomViews)).some(({ triggerAt }) => triggerAt > Date.now());
+
+/**
+ * For a dua date that was set after the user joined: a function that asks for the permission, or
+ * null if no reminder is upcoming or the user has already answered.
+ */
+export const useDuaReminderOffer = (): (() => void) | null => {
+  const services = useServices();
+  const isUpcoming = useSyncState(hasUpcomingReminder);
+  const [canAsk, setCanAsk] = useState(false);
+
+  const readPermission = useCallback(() => {
+    services.notifications
+      .getPermission()
+      .then((permission) => setCanAsk(permission === 'undetermined'), showFailure);
+  }, [services]);
+
+  useFocusEffect(
+    useCallback(
+      () => (isUpcoming ? runOnEachForeground(readPermission) : undefined),
+      [isUpcoming, readPermission],
+    ),
+  );
+
+  return isUpcoming && canAsk ? () => void enableReminders(services).then(readPermission) : null;
 };

@@ -53,6 +53,15 @@ test('the invite screen returns to its room, and the room to the list', async ({
   await expect(device.getButton(/Aile hatmi.*30 parts are free/)).toBeVisible();
 });
 
+test('"All rooms" on Home returns to the list that is already open', async ({ openDevice }) => {
+  const device = await openDevice({ path: '/rooms' });
+  await createHatim(device);
+  await device.openTab('home');
+  await device.getButton('All rooms').click();
+  await expect(device.getButton(/Aile hatmi.*30 parts are free/)).toBeVisible();
+  await expect(device.page.getByText('30 parts are free')).toHaveCount(1);
+});
+
 test('a room with a dua date reminds its creator, and a tap opens it', async ({ openDevice }) => {
   const device = await openDevice({
     path: '/rooms/create?duaId=tevhid',

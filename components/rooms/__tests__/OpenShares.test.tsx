@@ -50,6 +50,14 @@ describe('OpenShares', () => {
     expect(screen).toHavePathnameWithParams(`/counter?roomId=${roomId}`);
   });
 
+  it('offers the reminder until the permission is given', async () => {
+    const { member, roomId } = await arrangeRoom({ ...buildZikirRoom(700), duaDate: '2099-01-21' });
+    const { notifications } = await renderRoomRoutes('/', member);
+    await pressButton('Remind me before the dua');
+    expect(notifications.pending.dua).toMatchObject([{ key: roomId }]);
+    expect(screen.queryByText('Remind me before the dua')).toBeNull();
+  });
+
   it('opens the room of a share', async () => {
     const { member, roomId } = await arrangeRoom(buildZikirRoom(700));
     await renderRoomRoutes('/', member);

@@ -11,15 +11,17 @@ import { advanceTime } from '@/test/fakeServer/arrangeRoom';
 import { createFakeServices, createWrapper } from '@/test/support/renderWithServices';
 
 const EmptyScreen = () => null;
+const StackLayout = () => <Stack screenOptions={{ headerShown: false }} />;
 
 const ROUTES = {
-  _layout: () => <Stack screenOptions={{ headerShown: false }} />,
+  _layout: StackLayout,
   index: OpenShares,
-  'rooms/index': RoomsScreen,
-  'rooms/create': CreateRoomScreen,
-  'rooms/join': JoinRoomScreen,
-  'room/[roomId]/invite': InviteScreen,
-  'room/[roomId]/index': EmptyScreen,
+  '(rooms)/_layout': StackLayout,
+  '(rooms)/rooms/index': RoomsScreen,
+  '(rooms)/rooms/create': CreateRoomScreen,
+  '(rooms)/rooms/join': JoinRoomScreen,
+  '(rooms)/room/[roomId]/invite': InviteScreen,
+  '(rooms)/room/[roomId]/index': EmptyScreen,
   'quran/part/[part]': EmptyScreen,
   counter: EmptyScreen,
 };
