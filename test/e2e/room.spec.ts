@@ -2,6 +2,7 @@ import { expect, test } from '@/test/e2e/support/fixtures';
 import { createRoom, joinRoom } from '@/test/e2e/support/rooms';
 import {
   arrangeTasks,
+  chooseMenuAction,
   createRange,
   disconnectDevice,
   joinMembers,
@@ -140,4 +141,24 @@ test('with 200 members, names and numbers stay pinned while the cells scroll', a
   await expect(device.getButton('Meryem J.')).toBeInViewport();
   await expect(device.getButton('Section 100')).toBeInViewport();
   await expect(device.getButton('Section 1, Free')).not.toBeInViewport();
+});
+
+test('deleting a room returns its creator to the list, and closes the sheet that a member has open', async ({
+  openDevice,
+}) => {
+  const creator = await createRoom();
+  const mehmet = await openRoom(openDevice, await joinRoom(creator.code, 'Mehmet'));
+  await mehmet.getButton('Part 2, Free').click();
+  const ayse = await openDevice({ ...creator.deviceOptions, path: '/rooms' });
+  await ayse.getButton(/Aile hatmi/).click();
+
+  await chooseMenuAction(ayse, 'Delete room');
+  await pressInSheet(ayse, 'Delete this room?', 'Delete room');
+
+  await expect(ayse.getButton('Create')).toBeVisible();
+  await expect(ayse.page.getByRole('dialog')).toHaveCount(0);
+  await expect(mehmet.getText('Room not found')).toBeVisible();
+  await expect(mehmet.page.getByRole('dialog')).toHaveCount(0);
+  await mehmet.getButton('Go to Rooms').click();
+  await expect(mehmet.getButton('Join')).toBeVisible();
 });
