@@ -1,7 +1,9 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
 import { subscribeToSeconds } from '@/hooks/prayer/subscribeToSeconds';
 import { formatCountdown, getSecondsUntil, splitSeconds } from '@/lib/prayer/countdown';
 
@@ -26,8 +28,14 @@ export const Countdown = ({ target }: Props): ReactElement => {
       align="center"
       numberOfLines={1}
       adjustsFontSizeToFit
+      style={styles.countdown}
     >
       {formatCountdown(totalSeconds)}
     </Text>
   );
 };
+
+const styles = StyleSheet.create({
+  // Two-digit hours need part of the screen's inset at 320 pt.
+  countdown: { alignSelf: 'center', minWidth: 300, marginHorizontal: -spacing.md },
+});

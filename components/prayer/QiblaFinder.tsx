@@ -30,16 +30,18 @@ export const QiblaFinder = ({ city }: Props): ReactElement => {
       {compass.state !== 'unavailable' && (
         <CompassDial bearing={target.bearing} compass={compass} />
       )}
-      <View>
-        <Text variant="display" align="center">
-          {bearingText}
-        </Text>
-        <Text variant="subhead" align="center">
-          {t('prayer.qibla.fromNorth')}
-        </Text>
-      </View>
-      <View style={[styles.guidance, !isNotice && styles.centered]}>
-        <QiblaGuidance bearingText={bearingText} compass={compass} />
+      <View style={[styles.readout, compass.state === 'uncalibrated' && styles.guidanceFirst]}>
+        <View>
+          <Text variant="display" align="center">
+            {bearingText}
+          </Text>
+          <Text variant="subhead" align="center">
+            {t('prayer.qibla.fromNorth')}
+          </Text>
+        </View>
+        <View style={[styles.guidance, !isNotice && styles.centered]}>
+          <QiblaGuidance bearingText={bearingText} compass={compass} />
+        </View>
       </View>
     </View>
   );
@@ -47,6 +49,9 @@ export const QiblaFinder = ({ city }: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   finder: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+  readout: { gap: spacing.lg },
+  // On a short phone only the first of the two is in view.
+  guidanceFirst: { flexDirection: 'column-reverse' },
   // As high as the calibration notice, so that the dial does not jump when it appears.
   guidance: { minHeight: 88 },
   centered: { alignItems: 'center' },

@@ -16,7 +16,7 @@ const MIN_HALF_DAYLIGHT_MINUTES = 150;
 const MAX_HALF_DAYLIGHT_MINUTES = HALF_DAY_MINUTES - MIN_HALF_DAYLIGHT_MINUTES;
 
 /** Times are unrounded minutes after 00:00 UTC. */
-export interface DiyanetDay extends Record<TimeName, number> {
+interface DiyanetDay extends Record<TimeName, number> {
   /** False when the sun never sinks to FAJR_ANGLE; `fajr` is then solar midnight. */
   hasFajr: boolean;
 }

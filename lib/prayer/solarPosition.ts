@@ -6,7 +6,7 @@ export const MINUTES_PER_DEGREE = 4;
 export const HORIZON_ANGLE = 0.833;
 const J2000_EPOCH_DAY = 10_957.5;
 
-export interface SolarPosition {
+interface SolarPosition {
   /** Degrees. */
   declination: number;
   /** Apparent minus mean solar time, in minutes. */

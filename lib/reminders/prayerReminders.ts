@@ -25,7 +25,7 @@ export const DEFAULT_REMINDERS: Reminder[] = PRAYER_NAMES.map((prayer) => ({
   minutesBefore: 0,
 }));
 
-export interface ReminderTrigger {
+interface ReminderTrigger {
   event: PrayerEvent;
   minutesBefore: number;
   triggerAt: number;

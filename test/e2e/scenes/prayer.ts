@@ -43,6 +43,15 @@ export const scenes = {
     await device.page.getByRole('timer').waitFor();
     return device;
   },
+  night: async (openDevice) => {
+    const device = await openDevice({
+      path: '/adhan',
+      time: '2027-01-15T20:00:00+03:00',
+      stores: { prayerSettings: createPrayerSettings({ method: 'standard' }) },
+    });
+    await device.getButton(device.t('prayer.nextDay')).click();
+    return device;
+  },
   'permission-denied': async (openDevice) => {
     const device = await openAdhan(openDevice, {
       localStorage: { previewNotificationPermission: 'denied' },
