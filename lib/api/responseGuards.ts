@@ -10,7 +10,7 @@ export const isObject = (value: unknown): value is Record<string, unknown> =>
 const isRoom = (value: unknown): value is Room =>
   isObject(value) && typeof value.id === 'string' && typeof value.revision === 'number';
 
-export const isRoomChanges = (value: unknown): value is RoomChanges =>
+const isRoomChanges = (value: unknown): value is RoomChanges =>
   isObject(value) &&
   isRoom(value.room) &&
   [value.members, value.tasks, value.shares].every(Array.isArray);

@@ -33,7 +33,7 @@ export type FieldErrorId =
 /** Control characters other than tab and line breaks, and halves of a surrogate pair. */
 const INVALID_CHARACTER_PATTERN = /(?![\t\n\r])[\p{Cc}\p{Cs}]/u;
 
-export const countCodePoints = (text: string): number => [...text].length;
+const countCodePoints = (text: string): number => [...text].length;
 
 const createError = (helpers: Joi.CustomHelpers, id: FieldErrorId): Joi.ErrorReport =>
   helpers.message({ custom: id });

@@ -52,8 +52,7 @@ beforeAll(async () => {
 afterEach(() => {
   workload?.stop();
   stopTestDevices();
-  proxy.chooseFault = () => null;
-  proxy.faultCount = 0;
+  proxy?.reset();
 });
 
 afterAll(async () => {

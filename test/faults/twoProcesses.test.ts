@@ -14,7 +14,7 @@ jest.setTimeout(180_000);
 
 let postgres;
 let redis;
-let servers = [];
+const servers = [];
 let workload: Workload | undefined;
 const connections = [];
 
@@ -66,9 +66,11 @@ const arrangeListeningMember = async () => {
 };
 
 beforeAll(async () => {
-  [postgres, redis] = await Promise.all([startPostgres(), startRedis()]);
+  // One at a time, so that afterAll finds everything that started before a failure.
+  postgres = await startPostgres();
+  redis = await startRedis();
   const env = { ...LIFTED_RATE_LIMITS, REDIS_URL: redis.url };
-  servers = await Promise.all([1, 2].map(() => startServer({ databaseUrl: postgres.url, env })));
+  while (servers.length < 2) servers.push(await startServer({ databaseUrl: postgres.url, env }));
 });
 
 afterEach(() => {

@@ -10,8 +10,6 @@ export const startDaemon = async (
 ) => {
   const child = spawn(command, args, { ...options, stdio: ['ignore', 'pipe', 'pipe'] });
   const closed = once(child, 'close');
-  const terminate = () => child.kill('SIGQUIT');
-  process.once('exit', terminate);
 
   let output = '';
   const ready = new Promise((resolve) => {
@@ -24,7 +22,6 @@ export const startDaemon = async (
   }
 
   return async (signal: NodeJS.Signals) => {
-    process.off('exit', terminate);
     child.kill(signal);
     await closed;
   };

@@ -46,6 +46,10 @@ export const startFaultProxy = async (targetUrl: string) => {
     /** Called for each POST request. */
     chooseFault: (): ProxyFault | null => null,
     faultCount: 0,
+    reset: () => {
+      proxy.chooseFault = () => null;
+      proxy.faultCount = 0;
+    },
     stop: async () => {
       server.closeAllConnections();
       await once(server.close(), 'close');
