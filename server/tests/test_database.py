@@ -115,7 +115,7 @@ def test_statement_counts_do_not_depend_on_size(app, creator, size):
 
     assert counts == {
         "join hatim": 8,
-        "join zikir": 11,
+        "join zikir": 10,
         "snapshot": 4,
         "unchanged": 2,
         "claim": 3,

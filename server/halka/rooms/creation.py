@@ -2,9 +2,10 @@
 
 from dataclasses import asdict, dataclass, field
 from datetime import date
+from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import Connection, exists, select
+from sqlalchemy import ARRAY, Connection, Table, exists, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from halka.database import begin_transaction
@@ -17,7 +18,7 @@ from halka.rooms.queries import IS_ACTIVE, ROOM_COLUMNS, ROOM_ID, get_active_cal
 from halka.rooms.snapshots import read_snapshot
 from halka.rooms.writes import LockedRoom, lock_room, require_creator
 from halka.rooms.zikir import rebalance_shares
-from halka.tables import member, room, task, zikir_share
+from halka.tables import member, room, task
 
 SELECT_MEMBERS_TO_COPY = select(
     member.c.id,
@@ -39,6 +40,14 @@ class RoomDetails:
     target: int
     dua_date: date | None
     creator_id: UUID = field(default_factory=uuid4)
+
+
+def insert_rows(connection: Connection, table: Table, rows: list[dict[str, Any]]) -> None:
+    """Insert with one array a column. The driver's executemany sends a statement for each row."""
+    names = list(rows[0])
+    arrays = [literal([row[name] for row in rows], ARRAY(table.c[name].type)) for name in names]
+    source = func.unnest(*arrays).table_valued(*names).render_derived()
+    connection.execute(insert(table).from_select(names, select(source)))
 
 
 def insert_room(connection: Connection, details: RoomDetails) -> LockedRoom | None:
@@ -64,7 +73,7 @@ def insert_tasks(locked: LockedRoom, assignee_ids: dict[int, UUID]) -> None:
         }
         for index in range(1, locked.room.target + 1)
     ]
-    locked.connection.execute(insert(task), rows)
+    insert_rows(locked.connection, task, rows)
 
 
 def create_room(details: RoomDetails, participant_hash: bytes, nickname: str) -> RoomState:
@@ -105,15 +114,12 @@ def insert_next_room(previous: LockedRoom, next_room_id: UUID, rotate_tasks: boo
     if locked is None:
         raise ApiError(ErrorCode.ID_TAKEN)
     common_values = {"room_id": next_room_id, "revision": locked.room.revision}
-    connection.execute(
-        insert(member),
+    insert_rows(
+        connection,
+        member,
         [{**row, **common_values, "id": new_member_ids[row["id"]]} for row in members],
     )
     if source.type == RoomType.ZIKIR:
-        connection.execute(
-            insert(zikir_share),
-            [{**common_values, "member_id": key, "share": 0} for key in new_member_ids.values()],
-        )
         rebalance_shares(locked)
         return
     rotated_assignee_ids = {

@@ -31,7 +31,7 @@ from halka.rooms.writes import (
     sequenced_write,
 )
 from halka.rooms.zikir import rebalance_shares
-from halka.tables import member, room, zikir_share
+from halka.tables import member, room
 
 LOCK_ROOM_BY_CODE = INCREMENT_REVISION.where(room.c.code == bindparam("room_code"))
 
@@ -57,11 +57,6 @@ UPSERT_MEMBER = (
     )
     .on_conflict_do_update(constraint=member.primary_key, set_=ACTIVE_MEMBER_VALUES)
     .returning(*MEMBER_COLUMNS)
-)
-INSERT_SHARE = (
-    insert(zikir_share)
-    .values(room_id=ROOM_ID, member_id=MEMBER_ID, share=0, revision=NEW_REVISION)
-    .on_conflict_do_nothing()
 )
 DEACTIVATE_MEMBER = (
     update(member)
@@ -91,7 +86,6 @@ def activate_member(
     ).one()
     changes = RoomChanges(locked.room, members=[Member(*row)])
     if locked.room.type == RoomType.ZIKIR:
-        locked.execute(INSERT_SHARE, member=member_id)
         changes.shares = rebalance_shares(locked)
     return changes
 

@@ -35,6 +35,11 @@ NEW_REVISION = bindparam("new_revision", type_=BigInteger)
 
 IS_ACTIVE = member.c.state == MemberState.ACTIVE.value
 IS_CALLER = (member.c.room_id == ROOM_ID) & (member.c.participant_hash == PARTICIPANT_HASH)
+# Use this in a subquery, not a join. Where most rooms are small, the planner joins the two tables
+# with a nested loop that is quadratic in a large room.
+IS_MEMBER_SHARE = (zikir_share.c.room_id == member.c.room_id) & (
+    zikir_share.c.member_id == member.c.id
+)
 JOIN_ORDER = (member.c.joined_at, member.c.id)
 
 SELECT_ROOM = select(*ROOM_COLUMNS).where(room.c.id == ROOM_ID)

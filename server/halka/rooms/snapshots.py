@@ -8,6 +8,7 @@ from halka.database import begin_transaction
 from halka.records import Member, Room, RoomState, RoomType, Task, ZikirShare
 from halka.rooms.queries import (
     IS_ACTIVE,
+    IS_MEMBER_SHARE,
     JOIN_ORDER,
     MEMBER_COLUMNS,
     PARTICIPANT_HASH,
@@ -34,9 +35,8 @@ SELECT_TASKS = (
 )
 SELECT_SHARES = (
     select(*SHARE_COLUMNS)
-    .join(member)
     .where(zikir_share.c.room_id == ROOM_ID, zikir_share.c.revision > SINCE_REVISION)
-    .order_by(*JOIN_ORDER)
+    .order_by(select(member.c.joined_at).where(IS_MEMBER_SHARE).scalar_subquery())
 )
 SELECT_CALLER_ROOMS = (
     select(*ROOM_COLUMNS)

@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Integer, Uuid, bindparam, func, select, update
+from sqlalchemy.dialects.postgresql import insert
 
 from halka.errors import ApiError, ErrorCode
 from halka.realtime.events import RoomEvent
@@ -10,6 +11,7 @@ from halka.records import RoomChanges, RoomStatus, RoomType, ZikirDeltaResult, Z
 from halka.rooms import rules
 from halka.rooms.queries import (
     IS_ACTIVE,
+    IS_MEMBER_SHARE,
     JOIN_ORDER,
     MEMBER_ID,
     NEW_REVISION,
@@ -20,14 +22,6 @@ from halka.rooms.queries import (
 )
 from halka.rooms.writes import LockedRoom, Write, WriteRequest, require_creator, sequenced_write
 from halka.tables import CURRENT_TIME, member, zikir_share
-
-IS_IN_ROOM = zikir_share.c.room_id == ROOM_ID
-UPDATE_SHARES = (
-    update(zikir_share)
-    .where(IS_IN_ROOM)
-    .values(revision=NEW_REVISION, updated_at=CURRENT_TIME)
-    .returning(*SHARE_COLUMNS)
-)
 
 # A rebalance can shrink a share, so the limit is never below the current count.
 COUNT_LIMIT = func.greatest(
@@ -41,19 +35,22 @@ OTHER_MEMBERS_TOTAL = (
     .scalar_subquery()
 )
 APPLY_DELTA = (
-    UPDATE_SHARES.where(zikir_share.c.member_id == MEMBER_ID)
+    update(zikir_share)
+    .where(zikir_share.c.room_id == ROOM_ID, zikir_share.c.member_id == MEMBER_ID)
     .values(
         count=NEW_COUNT,
         last_applied_delta=NEW_COUNT - zikir_share.c.count,
         last_delta_sequence=SEQUENCE,
+        revision=NEW_REVISION,
+        updated_at=CURRENT_TIME,
     )
-    .returning(OTHER_MEMBERS_TOTAL)
+    .returning(*SHARE_COLUMNS, OTHER_MEMBERS_TOTAL)
 )
 
+SHARE_COUNT = select(zikir_share.c.count).where(IS_MEMBER_SHARE).scalar_subquery()
 SELECT_COUNTS = (
-    select(zikir_share.c.member_id, zikir_share.c.count, IS_ACTIVE)
-    .join(member)
-    .where(IS_IN_ROOM)
+    select(member.c.id, func.coalesce(SHARE_COUNT, 0), IS_ACTIVE)
+    .where(member.c.room_id == ROOM_ID)
     .order_by(*JOIN_ORDER)
 )
 NEW_SHARES = (
@@ -61,15 +58,18 @@ NEW_SHARES = (
     .table_valued("member_id", "share")
     .render_derived()
 )
-SAVE_CHANGED_SHARES = UPDATE_SHARES.where(
-    zikir_share.c.member_id == NEW_SHARES.c.member_id,
-    # A share that this write inserted is reported even if it stays 0.
-    (zikir_share.c.share != NEW_SHARES.c.share) | (zikir_share.c.revision == NEW_REVISION),
-).values(share=NEW_SHARES.c.share)
+INSERT_SHARES = insert(zikir_share).from_select(
+    ["room_id", "revision", "member_id", "share"], select(ROOM_ID, NEW_REVISION, NEW_SHARES)
+)
+SAVE_CHANGED_SHARES = INSERT_SHARES.on_conflict_do_update(
+    constraint=zikir_share.primary_key,
+    set_={name: INSERT_SHARES.excluded[name] for name in ("share", "revision", "updated_at")},
+    where=zikir_share.c.share != INSERT_SHARES.excluded.share,
+).returning(*SHARE_COLUMNS)
 
 
 def rebalance_shares(locked: LockedRoom) -> list[ZikirShare]:
-    """Split the remaining count among the active members, and return the shares that changed."""
+    """Split the remaining count among the active members, and return new and changed shares."""
     rows = locked.execute(SELECT_COUNTS).all()
     # An inactive member's share is their count, so that all shares add up to the target.
     shares = {member_id: count for member_id, count, _ in rows}
