@@ -1,5 +1,5 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 import type { Verse } from '@/lib/content/types';
@@ -9,13 +9,8 @@ import type { ReaderItem } from '@/lib/quran/readerItems';
 /** The current verse is the one this far below the top of the list. */
 const READING_OFFSET = 72;
 const END_TOLERANCE = 8;
-/** For 100 ms after it loads, FlashList undoes any scroll by applying `initialScrollIndex` again. */
-const INITIAL_SCROLL_DURATION_MS = 120;
 
-type ListProps = Pick<
-  FlashListProps<ReaderItem>,
-  'initialScrollIndex' | 'style' | 'onLoad' | 'onScroll'
-> & {
+type ListProps = Pick<FlashListProps<ReaderItem>, 'style' | 'onLoad' | 'onScroll'> & {
   ref: RefObject<FlashListRef<ReaderItem> | null>;
 };
 
@@ -28,26 +23,27 @@ export const useVerseScroll = (
   const listRef = useRef<FlashListRef<ReaderItem>>(null);
   const isTrackingRef = useRef(false);
   const initialIndex = findItemIndex(items, initialVerse);
-  const initialItem = items[initialIndex];
-  const initialFraction = initialItem ? getVerseFraction(initialItem, initialVerse) : 0;
-  const [isLoaded, setIsLoaded] = useState(false);
-  const [isPositioned, setIsPositioned] = useState(initialFraction === 0);
+  const [isPositioned, setIsPositioned] = useState(initialIndex === 0);
 
-  // `initialScrollIndex` reaches the top of an item, by estimated heights. This goes on to the
-  // verse inside the item, by measured ones.
-  useEffect(() => {
-    if (!isLoaded || isTrackingRef.current) return;
-    const timer = setTimeout(async () => {
-      const list = listRef.current;
-      const height = list?.getLayout(initialIndex)?.height ?? 0;
-      const viewOffset = Math.max(0, height * initialFraction - READING_OFFSET);
+  const scrollToInitialVerse = async (): Promise<void> => {
+    const list = listRef.current;
+    const item = items[initialIndex];
+    if (!list || !item) return;
+    const height = list.getLayout(initialIndex)?.height ?? 0;
+    const viewOffset = Math.max(0, height * getVerseFraction(item, initialVerse) - READING_OFFSET);
+    await list.scrollToIndex({ index: initialIndex, viewOffset, animated: false });
+  };
+
+  // `initialScrollIndex` misses when items differ this much in height. The first scroll works from
+  // estimated heights while the list is hidden, and the second from those that it has measured.
+  const positionList = async (): Promise<void> => {
+    if (initialIndex > 0) {
+      await scrollToInitialVerse();
       setIsPositioned(true);
-      if (initialIndex > 0)
-        await list?.scrollToIndex({ index: initialIndex, viewOffset, animated: false });
-      isTrackingRef.current = true;
-    }, INITIAL_SCROLL_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [isLoaded, initialIndex, initialFraction]);
+      await scrollToInitialVerse();
+    }
+    isTrackingRef.current = true;
+  };
 
   const findVerseAtOffset = (list: FlashListRef<ReaderItem>, offset: number): Verse | undefined => {
     const { startIndex, endIndex } = list.computeVisibleIndices();
@@ -76,9 +72,8 @@ export const useVerseScroll = (
 
   return {
     ref: listRef,
-    initialScrollIndex: initialIndex > 0 ? initialIndex : undefined,
     style: { opacity: isPositioned ? 1 : 0 },
-    onLoad: () => setIsLoaded(true),
+    onLoad: () => void positionList(),
     onScroll: reportVerse,
   };
 };

@@ -9,6 +9,9 @@ import {
 import { createRoom } from '@/test/e2e/support/rooms';
 import { openRoom } from '@/test/e2e/support/roomScreen';
 
+/** In flowing text a verse is placed by estimate, to within two lines. */
+const MAX_FLOWING_TOP_DISTANCE = 120;
+
 const readSavedRef = (device) =>
   device.page.evaluate(() => JSON.parse(localStorage.getItem('reading')).value.quran.ref);
 
@@ -70,6 +73,26 @@ test('the Arabic-only view opens at a verse far down its page', async ({ openDev
   expect(await measureTopDistance(getVerse(device, '2:176'))).toBeLessThan(250);
   expect(await readSavedRef(device)).toBe('2:176');
 });
+
+for (const [surah, verse] of [
+  [2, 282],
+  [3, 195],
+  [26, 200],
+]) {
+  test(`the Arabic-only view lands on ${surah}:${verse}`, async ({ openDevice }) => {
+    const readerPreferences = {
+      textSizePercent: 100,
+      showsTranslation: true,
+      quranLayout: 'pages',
+    };
+    const device = await openDevice({
+      path: `/quran/surah/${surah}?verse=${verse}`,
+      stores: { readerPreferences },
+    });
+
+    await expectVerseAtTop(device, `${surah}:${verse}`, MAX_FLOWING_TOP_DISTANCE);
+  });
+}
 
 test('"yasin" finds Yâsîn, which leads on to the next surah', async ({ openDevice }) => {
   const device = await openDevice({ path: '/read', language: 'tr' });

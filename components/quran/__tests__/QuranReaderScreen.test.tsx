@@ -20,6 +20,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
 
+// The list positions itself on timers, which must run inside `act` or not at all.
+jest.useFakeTimers();
+
 beforeEach(() => jest.clearAllMocks());
 
 const BASMALA = readBuiltPack('quran').items[0].text;

@@ -19,13 +19,17 @@ export const measureTopDistance = (verse: Locator): Promise<number> =>
     return Math.abs(element.getBoundingClientRect().top - list.getBoundingClientRect().top);
   });
 
-export const expectVerseAtTop = async (device: Device, ref: string): Promise<void> => {
+export const expectVerseAtTop = async (
+  device: Device,
+  ref: string,
+  maxDistance = MAX_TOP_DISTANCE,
+): Promise<void> => {
   const verse = getVerse(device, ref);
   await verse.waitFor();
   await device.page.waitForTimeout(LAYOUT_DURATION_MS);
   await expect
     .poll(() => measureTopDistance(verse), `Verse ${ref} is at the top of the list`)
-    .toBeLessThan(MAX_TOP_DISTANCE);
+    .toBeLessThan(maxDistance);
 };
 
 export const searchQuran = async (device: Device, query: string): Promise<void> => {
