@@ -9,6 +9,9 @@ import type { ReaderItem } from '@/lib/quran/readerItems';
 /** The current verse is the one this far below the top of the list. */
 const READING_OFFSET = 72;
 const END_TOLERANCE = 8;
+const MAX_SCROLL_COUNT = 5;
+/** A verse's position in flowing text is an estimate. This keeps its first line on screen. */
+const FRACTION_MARGIN = 0.04;
 
 type ListProps = Pick<FlashListProps<ReaderItem>, 'style' | 'onLoad' | 'onScroll'> & {
   ref: RefObject<FlashListRef<ReaderItem> | null>;
@@ -25,22 +28,27 @@ export const useVerseScroll = (
   const initialIndex = findItemIndex(items, initialVerse);
   const [isPositioned, setIsPositioned] = useState(initialIndex === 0);
 
-  const scrollToInitialVerse = async (): Promise<void> => {
+  /** Resolves to whether the list moved, in which case newly measured items may have shifted. */
+  const scrollToInitialVerse = async (): Promise<boolean> => {
     const list = listRef.current;
     const item = items[initialIndex];
-    if (!list || !item) return;
+    if (!list || !item) return false;
+    const startOffset = list.getAbsoluteLastScrollOffset();
     const height = list.getLayout(initialIndex)?.height ?? 0;
-    const viewOffset = Math.max(0, height * getVerseFraction(item, initialVerse) - READING_OFFSET);
+    const fraction = getVerseFraction(item, initialVerse) - FRACTION_MARGIN;
+    const viewOffset = Math.max(0, height * fraction - READING_OFFSET);
     await list.scrollToIndex({ index: initialIndex, viewOffset, animated: false });
+    return Math.abs(list.getAbsoluteLastScrollOffset() - startOffset) > 1;
   };
 
   // `initialScrollIndex` misses when items differ this much in height. The first scroll works from
-  // estimated heights while the list is hidden, and the second from those that it has measured.
+  // estimated heights while the list is hidden, and each later one from those measured since.
   const positionList = async (): Promise<void> => {
-    if (initialIndex > 0) {
-      await scrollToInitialVerse();
+    let shouldScroll = initialIndex > 0;
+    for (let scrollCount = 0; shouldScroll && scrollCount < MAX_SCROLL_COUNT; scrollCount++) {
+      const hasMoved = await scrollToInitialVerse();
+      shouldScroll = hasMoved || scrollCount === 0;
       setIsPositioned(true);
-      await scrollToInitialVerse();
     }
     isTrackingRef.current = true;
   };

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 
 export const router = {
   push: jest.fn(),
+  navigate: jest.fn(),
   replace: jest.fn(),
   setParams: jest.fn(),
   back: jest.fn(),
@@ -10,3 +11,7 @@ export const router = {
 };
 
 export const useFocusEffect = (effect) => useEffect(effect, [effect]);
+
+const navigation = { navigate: jest.fn() };
+
+export const useNavigation = () => navigation;

@@ -79,7 +79,7 @@ describe('a surah', () => {
 
   test('marks a sajda verse', async () => {
     await renderSurah(96, '96:19');
-    expect(screen.getByText('Sajda verse')).toBeOnTheScreen();
+    expect(await screen.findByText('Sajda verse')).toBeOnTheScreen();
   });
 
   test('bookmarks a verse', async () => {
