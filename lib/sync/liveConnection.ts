@@ -16,7 +16,7 @@ interface Options {
   socket: RoomSocket;
   registry: SessionRegistry;
   listLiveSessions: () => RoomSession[];
-  /** The socket connected or was lost. */
+  /** The socket connected, failed to connect, or was lost. */
   onConnectionChange: () => void;
 }
 
@@ -34,17 +34,20 @@ export const createLiveConnection = (options: Options): LiveConnection => {
   };
 
   const openConnection = async (): Promise<void> => {
-    connection = await socket.connect({
-      onChanges: (changes) => registry.getSession(changes.room.id)?.replica.applyChanges(changes),
-      onRoomDeleted: (roomId) => registry.getSession(roomId)?.evict('room_not_found'),
-      onDisconnect: () => {
-        closeConnection();
-        task.schedule();
-        onConnectionChange();
-      },
-    });
-    if (isStopped) closeConnection();
-    else onConnectionChange();
+    try {
+      connection = await socket.connect({
+        onChanges: (changes) => registry.getSession(changes.room.id)?.replica.applyChanges(changes),
+        onRoomDeleted: (roomId) => registry.getSession(roomId)?.evict('room_not_found'),
+        onDisconnect: () => {
+          closeConnection();
+          task.schedule();
+          onConnectionChange();
+        },
+      });
+    } finally {
+      if (isStopped) closeConnection();
+      else onConnectionChange();
+    }
   };
 
   const subscribeSession = async (current: RoomConnection, session: RoomSession): Promise<void> => {

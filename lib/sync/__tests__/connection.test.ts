@@ -45,6 +45,18 @@ describe('the offline state', () => {
     expect(member.isOffline()).toBe(false);
   });
 
+  it('is set when the network fails between the first fetch and the first connect', async () => {
+    const device = createFakeDevice();
+    device.network.failNext('connect', 'lostRequest', 100);
+    await device.roomSync.createRoom(buildZikirRoom(100));
+    await advanceTime();
+
+    device.network.setOffline(true);
+    await advanceTime(5000);
+
+    expect(device.isOffline()).toBe(true);
+  });
+
   it('is not set when only the socket is blocked', async () => {
     const { member } = await arrangeRoom();
     member.network.failNext('connect', 'lostRequest', 100);
