@@ -1,8 +1,16 @@
 import type { LaunchOptions } from '@playwright/test';
 import which from 'which';
 
+/** The headless shell comes first: it opens a page in a fraction of the full browser's time. */
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
+
 const findChromium = (): string => {
-  const candidates = [process.env.CHROMIUM_PATH, 'chromium', 'chromium-browser', 'google-chrome'];
+  const candidates = [process.env.CHROMIUM_PATH, ...EXECUTABLE_NAMES];
   const executablePath = candidates
     .map((candidate) => candidate && which.sync(candidate, { nothrow: true }))
     .find(Boolean);

@@ -3,20 +3,22 @@ import { PHONES } from '@/test/e2e/support/device';
 import { test } from '@/test/e2e/support/fixtures';
 import { listScenes, waitForAnimations } from '@/test/e2e/support/scene';
 
+const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'screenshots';
+
 for (const [name, scene] of listScenes()) {
   for (const phone of Object.keys(PHONES)) {
     for (const language of LANGUAGES) {
-      for (const colorScheme of ['light', 'dark']) {
-        const variant = `${phone}-${language}-${colorScheme}`;
+      test(`${name} ${phone}-${language}`, async ({ openDevice }) => {
+        const device = await scene((options) => openDevice({ ...options, phone, language }));
 
-        test(`${name} ${variant}`, async ({ openDevice }) => {
-          const device = await scene((options) =>
-            openDevice({ ...options, phone, language, colorScheme }),
-          );
+        for (const colorScheme of ['light', 'dark']) {
+          await device.page.emulateMedia({ colorScheme });
           await waitForAnimations(device);
-          await device.page.screenshot({ path: `screenshots/${variant}/${name}.png` });
-        });
-      }
+          await device.page.screenshot({
+            path: `${OUTPUT_DIRECTORY}/${phone}-${language}-${colorScheme}/${name}.png`,
+          });
+        }
+      });
     }
   }
 }
