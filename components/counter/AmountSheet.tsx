@@ -1,7 +1,5 @@
-import { joiResolver } from '@hookform/resolvers/joi';
-import Joi from 'joi';
 import type { ReactElement } from 'react';
-import { useForm, type Resolver } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -9,17 +7,10 @@ import { Chip } from '@/components/ui/Chip';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
 import { spacing } from '@/constants/theme';
+import { amountResolver } from '@/hooks/formResolvers';
 import { useFormatters } from '@/hooks/useLanguage';
-import { targetSchema } from '@/lib/rooms/fieldSchemas';
 
 const COMMON_AMOUNTS = [33, 99, 100, 500, 1000];
-
-/** The schema turns the typed text into a number, which joiResolver's type cannot express. */
-const resolver = joiResolver(Joi.object({ amount: targetSchema })) as Resolver<
-  { amount: string },
-  unknown,
-  { amount: number }
->;
 
 interface FormProps {
   label: string;
@@ -30,7 +21,10 @@ interface FormProps {
 
 const AmountForm = ({ label, hint, submitLabel, onSubmit }: FormProps): ReactElement => {
   const { formatNumber } = useFormatters();
-  const { control, handleSubmit, setValue } = useForm({ defaultValues: { amount: '' }, resolver });
+  const { control, handleSubmit, setValue } = useForm({
+    defaultValues: { amount: '' },
+    resolver: amountResolver,
+  });
   const submitForm = handleSubmit(({ amount }) => onSubmit(amount));
 
   return (

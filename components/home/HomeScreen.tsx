@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,11 +12,13 @@ import { Notice } from '@/components/ui/Notice';
 import { useHijriDate } from '@/hooks/prayer/useHijriDate';
 import { usePrayerStatus } from '@/hooks/prayer/usePrayerStatus';
 import { useFormatters } from '@/hooks/useLanguage';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import { useToday } from '@/hooks/useToday';
 import { parseIsoDate, toDeviceDate } from '@/lib/prayer/epochDay';
 
 export const HomeScreen = (): ReactElement => {
   const { t } = useTranslation();
+  const openAdhanTab = useOpenTab('adhan');
   const { formatDate } = useFormatters();
   const status = usePrayerStatus();
   const deviceToday = parseIsoDate(useToday());
@@ -36,11 +37,7 @@ export const HomeScreen = (): ReactElement => {
           <NextPrayerHero status={status} />
         ) : (
           <Notice icon="location-outline" message={t('prayer.city.missingMessage')}>
-            <Button
-              isCompact
-              label={t('prayer.city.title')}
-              onPress={() => router.navigate('/adhan')}
-            />
+            <Button isCompact label={t('prayer.city.title')} onPress={openAdhanTab} />
           </Notice>
         )}
         <OpenShares />

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,6 +9,7 @@ import { fonts, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { CityPrayerStatus } from '@/hooks/prayer/usePrayerStatus';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import { getCityName } from '@/lib/cities/prayerCity';
 import { formatClockTime } from '@/lib/prayer/zoneTime';
 
@@ -19,13 +19,14 @@ interface Props {
 
 export const NextPrayerHero = ({ status: { city, next } }: Props): ReactElement => {
   const { t } = useTranslation();
+  const openAdhanTab = useOpenTab('adhan');
   const { skyAccentColor } = useTheme();
   const language = useLanguage();
 
   return (
     <PressableScale
       accessibilityHint={t('home.openTimetable')}
-      onPress={() => router.navigate('/adhan')}
+      onPress={openAdhanTab}
       style={styles.hero}
     >
       <Text variant="largeTitle" align="center" style={styles.name}>

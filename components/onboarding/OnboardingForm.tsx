@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { CityField } from '@/components/onboarding/CityField';
 import { MethodChoice } from '@/components/prayer/MethodChoice';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
+import { NicknameField } from '@/components/ui/NicknameField';
 import { Section } from '@/components/ui/Section';
 import type { PrayerCity } from '@/lib/cities/prayerCity';
 import type { PrayerMethod } from '@/lib/prayer/types';
@@ -43,14 +43,10 @@ export const OnboardingForm = (): ReactElement => {
 
   return (
     <>
-      <FormTextField
+      <NicknameField
         control={control}
-        name="nickname"
         label={t('onboarding.nickname')}
         placeholder={t('onboarding.nicknamePlaceholder')}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="done"
       />
       <CityField city={city.value} hasError={cityState.invalid} onChange={city.onChange} />
       {city.value && (

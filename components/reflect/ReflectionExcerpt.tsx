@@ -9,6 +9,7 @@ import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { spacing, TOUCH_TARGET } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import { getActPath } from '@/lib/reflections/actPath';
 import type { ReflectionDay } from '@/lib/reflections/reflectionDays';
 
@@ -21,6 +22,7 @@ interface Props {
 /** The start of an item's text, which opens the Reflect tab, above its source and its act. */
 export const ReflectionExcerpt = ({ day }: Props): ReactElement => {
   const { t } = useTranslation();
+  const openReflectTab = useOpenTab('reflect');
   const language = useLanguage();
   const { text, source } = day.reflection;
 
@@ -28,7 +30,7 @@ export const ReflectionExcerpt = ({ day }: Props): ReactElement => {
     <>
       <PressableScale
         accessibilityHint={t('reflect.open')}
-        onPress={() => router.navigate('/reflect')}
+        onPress={openReflectTab}
         style={styles.text}
       >
         <Text variant="quote" numberOfLines={MAX_LINE_COUNT}>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { radii, spacing, TOUCH_TARGET } from '@/constants/theme';
 import { useSyncState } from '@/hooks/sync/useSyncState';
+import { useOpenTab } from '@/hooks/useOpenTab';
 
 const RoomSkeleton = (): ReactElement => (
   <Skeleton>
@@ -30,6 +30,7 @@ const RoomSkeleton = (): ReactElement => (
 /** The screen of a room that is still loading, could not be read, or is not on this device. */
 export const RoomPlaceholder = (): ReactElement => {
   const { t } = useTranslation();
+  const openRoomsTab = useOpenTab('rooms');
   const loadStatus = useSyncState((state) => state.loadStatus);
 
   return (
@@ -43,7 +44,7 @@ export const RoomPlaceholder = (): ReactElement => {
             title={t('errors.room.room_not_found')}
             message={t('rooms.invite.missingMessage')}
           >
-            <Button label={t('room.missing.action')} onPress={() => router.navigate('/rooms')} />
+            <Button label={t('room.missing.action')} onPress={openRoomsTab} />
           </EmptyState>
         )}
       </ScreenScrollView>

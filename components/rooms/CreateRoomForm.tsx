@@ -10,6 +10,7 @@ import { RoomTypeField } from '@/components/rooms/RoomTypeField';
 import { ZikirFields } from '@/components/rooms/ZikirFields';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { NicknameField } from '@/components/ui/NicknameField';
 import { Notice } from '@/components/ui/Notice';
 import { spacing } from '@/constants/theme';
 import { useCreateRoomForm } from '@/hooks/rooms/useCreateRoomForm';
@@ -47,13 +48,7 @@ export const CreateRoomForm = ({ duas, initialDua }: Props): ReactElement => {
         placeholder={t('rooms.create.notePlaceholder')}
       />
       <DuaDateField value={duaDateField.value} onChange={duaDateField.onChange} />
-      <FormTextField
-        control={control}
-        name="nickname"
-        label={t('rooms.nickname')}
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
+      <NicknameField control={control} label={t('rooms.nickname')} />
       {Object.keys(errors).length > 0 && (
         <Notice
           isError

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { NicknameField } from '@/components/ui/NicknameField';
 import { Notice } from '@/components/ui/Notice';
 import { fonts, spacing, typography } from '@/constants/theme';
 import { useJoinRoomForm } from '@/hooks/rooms/useJoinRoomForm';
@@ -36,13 +37,10 @@ export const JoinRoomForm = ({ initialCode }: Props): ReactElement => {
         style={styles.code}
         onSubmitEditing={submit}
       />
-      <FormTextField
+      <NicknameField
         control={control}
-        name="nickname"
         label={t('rooms.nickname')}
         hint={t('rooms.join.nicknameHint')}
-        autoCapitalize="words"
-        autoCorrect={false}
         returnKeyType="join"
         onSubmitEditing={submit}
       />

@@ -1,5 +1,3 @@
-import { useNavigation } from 'expo-router';
-import type { NavigationProp, ParamListBase } from 'expo-router/react-navigation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,6 +17,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useRoomViews } from '@/hooks/sync/useRoomViews';
 import { useSyncState } from '@/hooks/sync/useSyncState';
+import { useOpenTab } from '@/hooks/useOpenTab';
 import { hasOpenShare, type RoomView } from '@/lib/sync/roomView';
 
 const renderShareRow = (view: RoomView): ReactElement | null => {
@@ -33,11 +32,7 @@ export const OpenShares = (): ReactElement => {
   const loadStatus = useSyncState((state) => state.loadStatus);
   const views = useRoomViews();
   const shareRows = views.filter(hasOpenShare).map(renderShareRow);
-  const navigation = useNavigation<NavigationProp<ParamListBase>>();
-
-  // `router.navigate` would push a second list onto whatever the Rooms tab has open.
-  const openRoomList = (): void =>
-    navigation.navigate('(rooms)', { screen: 'rooms/index', pop: true });
+  const openRoomList = useOpenTab('rooms');
   const allRoomsAction = { label: t('rooms.shares.allRooms'), onPress: openRoomList };
 
   const renderContent = (): ReactElement => {

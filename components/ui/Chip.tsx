@@ -52,6 +52,8 @@ export const Chip = ({
 const styles = StyleSheet.create({
   touchTarget: { minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
   pill: {
+    minWidth: TOUCH_TARGET,
+    justifyContent: 'center',
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

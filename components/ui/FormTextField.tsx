@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/ui/TextField';
 import { FIELD_LIMITS, type FieldErrorId } from '@/lib/rooms/fieldSchemas';
 
-interface Props<Values extends FieldValues, Result> extends Omit<
+export interface FormTextFieldProps<Values extends FieldValues, Result> extends Omit<
   ComponentProps<typeof TextField>,
   'value' | 'onChangeText' | 'error'
 > {
@@ -21,10 +21,12 @@ export const FormTextField = <Values extends FieldValues, Result>({
   control,
   name,
   ...fieldProps
-}: Props<Values, Result>): ReactElement => {
+}: FormTextFieldProps<Values, Result>): ReactElement => {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
-  const { error } = fieldState;
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
   const errorText =
     error && error.type !== 'server'
       ? t(`errors.field.${error.message as FieldErrorId}`, { limits: FIELD_LIMITS })
@@ -32,9 +34,10 @@ export const FormTextField = <Values extends FieldValues, Result>({
 
   return (
     <TextField
-      value={field.value}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      inputRef={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
       error={errorText}
       {...fieldProps}
     />

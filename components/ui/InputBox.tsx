@@ -7,6 +7,8 @@ import { radii, spacing, typography } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 
 interface Props extends TextInputProps {
+  /** Lets a form focus its first invalid field. */
+  inputRef?(input: unknown): void;
   hasError?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -14,6 +16,7 @@ interface Props extends TextInputProps {
 
 /** The bordered input under TextField and SearchField. */
 export const InputBox = ({
+  inputRef,
   hasError = false,
   leading,
   trailing,
@@ -36,6 +39,7 @@ export const InputBox = ({
     >
       {leading && <View style={styles.leading}>{leading}</View>}
       <Input
+        ref={inputRef}
         placeholderTextColor={colors.textSecondary}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={2}

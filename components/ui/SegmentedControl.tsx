@@ -9,7 +9,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 interface Props<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export const SegmentedControl = <Value extends string>({

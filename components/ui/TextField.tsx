@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
 
 import { InputBox } from '@/components/ui/InputBox';
@@ -6,7 +6,7 @@ import { Overline } from '@/components/ui/Overline';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 
-interface Props extends TextInputProps {
+interface Props extends TextInputProps, Pick<ComponentProps<typeof InputBox>, 'inputRef'> {
   label: string;
   hint?: string;
   error?: string;

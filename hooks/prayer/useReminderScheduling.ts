@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { runOnEachForeground } from '@/hooks/prayer/runOnEachForeground';
+import { runOnEachForeground } from '@/hooks/runOnEachForeground';
 import { useCityRefresh } from '@/hooks/prayer/useCityRefresh';
 import { showToast } from '@/hooks/showToast';
 import { useLanguage } from '@/hooks/useLanguage';

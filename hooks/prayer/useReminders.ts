@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { runOnEachForeground } from '@/hooks/prayer/runOnEachForeground';
+import { runOnEachForeground } from '@/hooks/runOnEachForeground';
 import { showToast } from '@/hooks/showToast';
 import type { NotificationPermission } from '@/lib/device/notifications';
 import { getPrayerGroup } from '@/lib/reminders/prayerNotifications';

@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { runOnEachForeground } from '@/hooks/prayer/runOnEachForeground';
+import { runOnEachForeground } from '@/hooks/runOnEachForeground';
 import { showToast } from '@/hooks/showToast';
 import { useSyncState } from '@/hooks/sync/useSyncState';
 import { useLanguage } from '@/hooks/useLanguage';

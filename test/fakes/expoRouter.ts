@@ -12,6 +12,6 @@ export const router = {
 
 export const useFocusEffect = (effect) => useEffect(effect, [effect]);
 
-const navigation = { navigate: jest.fn() };
+export const navigation = { navigate: jest.fn() };
 
 export const useNavigation = () => navigation;

@@ -6,7 +6,7 @@ import * as textModule from '@/components/ui/Text';
 import { useHistoryStore } from '@/stores/historyStore';
 import { renderWithServices } from '@/test/support/renderWithServices';
 
-jest.mock('expo-router', () => ({ router: { push: jest.fn() }, useFocusEffect: jest.fn() }));
+jest.mock('expo-router', () => jest.requireActual('@/test/fakes/expoRouter'));
 
 const getButton = (name) => screen.getByRole('button', { name });
 const pressButton = (name) => userEvent.press(getButton(name));

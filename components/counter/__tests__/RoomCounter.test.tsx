@@ -8,7 +8,7 @@ import { advanceTime, arrangeRoom, buildZikirRoom, HATIM } from '@/test/fakeServ
 import { stopTestDevices } from '@/test/fakeServer/testDevice';
 import { renderWithServices } from '@/test/support/renderWithServices';
 
-jest.mock('expo-router', () => ({ router: { replace: jest.fn() }, useFocusEffect: jest.fn() }));
+jest.mock('expo-router', () => jest.requireActual('@/test/fakes/expoRouter'));
 jest.useFakeTimers();
 afterEach(() => {
   stopTestDevices();

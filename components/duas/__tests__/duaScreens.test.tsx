@@ -6,7 +6,7 @@ import { DuaScreen } from '@/components/duas/DuaScreen';
 import { createFakeContentLibrary } from '@/test/fakes/contentLibrary';
 import { renderWithServices } from '@/test/support/renderWithServices';
 
-jest.mock('expo-router', () => ({ router: { push: jest.fn(), navigate: jest.fn() } }));
+jest.mock('expo-router', () => jest.requireActual('@/test/fakes/expoRouter'));
 
 const MEDICAL_NOTE = /do not replace medical treatment/;
 

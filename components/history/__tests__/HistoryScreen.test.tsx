@@ -4,7 +4,7 @@ import { HistoryScreen } from '@/components/history/HistoryScreen';
 import { recordCompletedTask, recordCount } from '@/stores/historyStore';
 import { renderWithServices } from '@/test/support/renderWithServices';
 
-jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
+jest.mock('expo-router', () => jest.requireActual('@/test/fakes/expoRouter'));
 jest.useFakeTimers({ now: new Date(2027, 0, 15, 12) });
 
 const renderHistory = async () => {

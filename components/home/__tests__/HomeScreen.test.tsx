@@ -7,6 +7,8 @@ import { setPrayerCity } from '@/stores/prayerSettingsStore';
 import { getBundledCity } from '@/test/support/cities';
 import { renderWithServices } from '@/test/support/renderWithServices';
 
+jest.mock('expo-router', () => jest.requireActual('@/test/fakes/expoRouter'));
+
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 const renderHomeAt = async (now) => {

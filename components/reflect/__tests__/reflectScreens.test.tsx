@@ -7,12 +7,10 @@ import { ReflectScreen } from '@/components/reflect/ReflectScreen';
 import { TodayReflectionCard } from '@/components/reflect/TodayReflectionCard';
 import { recordRecentDays } from '@/stores/reflectionStore';
 import { createFakeContentLibrary } from '@/test/fakes/contentLibrary';
+import { navigation } from '@/test/fakes/expoRouter';
 import { renderWithServices } from '@/test/support/renderWithServices';
 
-jest.mock('expo-router', () => ({
-  router: { push: jest.fn(), navigate: jest.fn() },
-  useFocusEffect: jest.fn(),
-}));
+jest.mock('expo-router', () => jest.requireActual('@/test/fakes/expoRouter'));
 
 const VERSE_TEXT = 'And We have not sent you, [O Muhammad], except as a mercy to the worlds';
 const OLD_ITEM = {
@@ -110,7 +108,10 @@ test("the text on Home's card opens the tab", async () => {
 
   pressButton(VERSE_TEXT);
 
-  expect(router.navigate).toHaveBeenLastCalledWith('/reflect');
+  expect(navigation.navigate).toHaveBeenLastCalledWith('(reflect)', {
+    screen: 'reflect/index',
+    pop: true,
+  });
 });
 
 test("Home's card offers a retry when the pack cannot be read", async () => {

@@ -5,9 +5,7 @@ import { arrangeRoom, buildZikirRoom } from '@/test/fakeServer/arrangeRoom';
 import { stopTestDevices } from '@/test/fakeServer/testDevice';
 import { pressControl, renderRoom, runAndSync } from '@/test/support/renderRoom';
 
-jest.mock('expo-router', () => ({
-  router: { push: jest.fn(), replace: jest.fn(), back: jest.fn(), canGoBack: () => true },
-}));
+jest.mock('expo-router', () => jest.requireActual('@/test/fakes/expoRouter'));
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(stopTestDevices);

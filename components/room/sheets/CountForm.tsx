@@ -1,7 +1,5 @@
-import { joiResolver } from '@hookform/resolvers/joi';
-import Joi from 'joi';
 import type { ReactElement } from 'react';
-import { useForm, type Resolver } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -9,14 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useServices } from '@/contexts/ServicesContext';
-import { targetSchema } from '@/lib/rooms/fieldSchemas';
-
-// joiResolver's type does not know that the schema turns the typed text into a number.
-const resolver = joiResolver(Joi.object({ amount: targetSchema })) as Resolver<
-  { amount: string },
-  unknown,
-  { amount: number }
->;
+import { amountResolver } from '@/hooks/formResolvers';
 
 interface Props {
   roomId: string;
@@ -27,7 +18,10 @@ interface Props {
 export const CountForm = ({ roomId, memberId }: Props): ReactElement => {
   const { t } = useTranslation();
   const { roomSync } = useServices();
-  const { control, handleSubmit, reset } = useForm({ defaultValues: { amount: '' }, resolver });
+  const { control, handleSubmit, reset } = useForm({
+    defaultValues: { amount: '' },
+    resolver: amountResolver,
+  });
 
   const createSubmitHandler = (changeCount: typeof roomSync.countZikir): (() => Promise<void>) =>
     handleSubmit(({ amount }) => {
