@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SourceNote } from '@/components/reader/SourceNote';
-import { ZikirText } from '@/components/room/zikir/ZikirText';
+import { ZikirText } from '@/components/rooms/ZikirText';
 import { ArabicText } from '@/components/ui/ArabicText';
 import { Text } from '@/components/ui/Text';
 import { radii, SCREEN_INSET, spacing } from '@/constants/theme';

@@ -8,7 +8,7 @@ import { CounterSkeleton } from '@/components/counter/CounterSkeleton';
 import { RoomStatus } from '@/components/counter/RoomStatus';
 import { Screen } from '@/components/navigation/Screen';
 import { ScreenScrollView } from '@/components/navigation/ScreenScrollView';
-import { OfflineStrip } from '@/components/tasks/OfflineStrip';
+import { OfflineStrip } from '@/components/rooms/OfflineStrip';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { usePack } from '@/hooks/content/usePack';

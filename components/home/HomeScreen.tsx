@@ -6,7 +6,7 @@ import { NextPrayerHero } from '@/components/home/NextPrayerHero';
 import { Screen } from '@/components/navigation/Screen';
 import { ScreenScrollView } from '@/components/navigation/ScreenScrollView';
 import { TodayReflectionCard } from '@/components/reflect/TodayReflectionCard';
-import { OpenShares } from '@/components/rooms/OpenShares';
+import { OpenShares } from '@/components/rooms/shares/OpenShares';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useHijriDate } from '@/hooks/prayer/useHijriDate';

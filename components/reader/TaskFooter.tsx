@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCompleteTask } from '@/components/tasks/useCompleteTask';
+import { useCompleteTask } from '@/components/rooms/useCompleteTask';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useTaskStatus } from '@/hooks/reader/useTaskStatus';

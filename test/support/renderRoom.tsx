@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
-import { RoomDetail } from '@/components/room/RoomDetail';
-import { RoomPlaceholder } from '@/components/room/RoomPlaceholder';
+import { RoomDetail } from '@/components/rooms/detail/RoomDetail';
+import { RoomPlaceholder } from '@/components/rooms/detail/RoomPlaceholder';
 import { useRoomView } from '@/hooks/sync/useRoomView';
 import { advanceTime } from '@/test/fakeServer/arrangeRoom';
 import { renderWithServices } from '@/test/support/renderWithServices';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/navigation/Screen';
 import { ScreenScrollView } from '@/components/navigation/ScreenScrollView';
-import { CreateRoomForm } from '@/components/rooms/CreateRoomForm';
+import { CreateRoomForm } from '@/components/rooms/create/CreateRoomForm';
 import { ContentError } from '@/components/ui/ContentError';
 import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
 import { usePack } from '@/hooks/content/usePack';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/navigation/Screen';
-import { RoomList } from '@/components/rooms/RoomList';
-import { OfflineStrip } from '@/components/tasks/OfflineStrip';
+import { RoomList } from '@/components/rooms/list/RoomList';
+import { OfflineStrip } from '@/components/rooms/OfflineStrip';
 
 const RoomsScreen = (): ReactElement => {
   const { t } = useTranslation();

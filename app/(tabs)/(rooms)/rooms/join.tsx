@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/navigation/Screen';
 import { ScreenScrollView } from '@/components/navigation/ScreenScrollView';
-import { JoinRoomForm } from '@/components/rooms/JoinRoomForm';
+import { JoinRoomForm } from '@/components/rooms/join/JoinRoomForm';
 import { parseRoomCode } from '@/lib/rooms/roomCode';
 
 const JoinRoomScreen = (): ReactElement => {

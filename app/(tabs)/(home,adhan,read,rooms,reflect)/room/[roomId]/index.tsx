@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { RoomDetail } from '@/components/room/RoomDetail';
-import { RoomPlaceholder } from '@/components/room/RoomPlaceholder';
+import { RoomDetail } from '@/components/rooms/detail/RoomDetail';
+import { RoomPlaceholder } from '@/components/rooms/detail/RoomPlaceholder';
 import { useRoomView } from '@/hooks/sync/useRoomView';
 import { useWatchRoom } from '@/hooks/sync/useWatchRoom';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/navigation/Screen';
 import { ScreenScrollView } from '@/components/navigation/ScreenScrollView';
-import { InviteContent } from '@/components/rooms/InviteContent';
+import { InviteContent } from '@/components/rooms/invite/InviteContent';
 import { Button } from '@/components/ui/Button';
 import { useRoomView } from '@/hooks/sync/useRoomView';
 import { getRoomPath } from '@/lib/routes';

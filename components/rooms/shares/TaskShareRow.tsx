@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BeadRing } from '@/components/brand/BeadRing';
+import { ProgressRing } from '@/components/brand/ProgressRing';
+import { SHARE_RING_SIZE, ShareRow } from '@/components/rooms/shares/ShareRow';
+import { Text } from '@/components/ui/Text';
+import { useTaskTitle } from '@/hooks/rooms/useTaskTitle';
+import { getIndexesInState } from '@/lib/roomStatus/roomTasks';
+import { getTaskPath } from '@/lib/routes';
+import type { RoomView } from '@/lib/sync/roomView';
+import { getTaskKey, useReadingStore } from '@/stores/readingStore';
+
+interface Props {
+  /** A room in which the user has at least one assigned task. */
+  view: RoomView;
+  type: 'hatim' | 'cevsen';
+}
+
+/** Stands for all of the user's tasks in one room, and opens the one that is being read. */
+export const TaskShareRow = ({ view, type }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { room, tasks, progress } = view;
+  const indexes = getIndexesInState(view.myTasks, 'assigned');
+  const startedIndex = useReadingStore(({ taskRefs }) =>
+    indexes.find((index) => getTaskKey(room.id, index) in taskRefs),
+  );
+  const currentIndex = startedIndex ?? Math.min(...indexes);
+  const title = useTaskTitle(room.id, type, currentIndex);
+  const otherCount = indexes.length - 1;
+  const indexLabel = (
+    <Text variant="footnoteStrong" maxFontSizeMultiplier={1}>
+      {currentIndex}
+    </Text>
+  );
+
+  return (
+    <ShareRow
+      room={room}
+      title={title}
+      detail={
+        otherCount > 0 ? t(`rooms.shares.moreTasks.${type}`, { count: otherCount }) : undefined
+      }
+      path={getTaskPath(room, currentIndex)}
+      ring={
+        type === 'hatim' ? (
+          <BeadRing size={SHARE_RING_SIZE} beads={tasks.map((task) => task.state)}>
+            {indexLabel}
+          </BeadRing>
+        ) : (
+          <ProgressRing size={SHARE_RING_SIZE} fraction={progress.doneCount / progress.target}>
+            {indexLabel}
+          </ProgressRing>
+        )
+      }
+    />
+  );
+};
