@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
@@ -7,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { BackgroundWork } from '@/components/navigation/BackgroundWork';
 import { FullScreenMessage } from '@/components/navigation/FullScreenMessage';
 import { RootStack } from '@/components/navigation/RootStack';
+import { SheetHost } from '@/components/navigation/SheetHost';
 import { Button } from '@/components/ui/Button';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -40,9 +40,9 @@ const RootLayout = (): ReactElement | null => {
     <>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <BackgroundWork />
-      <BottomSheetModalProvider>
+      <SheetHost>
         <RootStack />
-      </BottomSheetModalProvider>
+      </SheetHost>
       <ToastHost />
     </>
   );

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Pattern, Rect } from 'react-native-svg';
+import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 
 import { createStarPath } from '@/components/brand/starPath';
 import { skies, type SkyName } from '@/constants/theme';
@@ -30,9 +30,16 @@ export const Sky = memo(function Sky({ name }: Props): ReactElement {
         style={StyleSheet.absoluteFill}
       />
       <Svg width="100%" height={SKY_HEIGHT} style={StyleSheet.absoluteFill}>
-        <Pattern id={patternId} width={TILE_SIZE} height={TILE_SIZE} patternUnits="userSpaceOnUse">
-          <Path d={TILE_PATH} fill="none" stroke={colors.accentText} strokeOpacity={0.08} />
-        </Pattern>
+        <Defs>
+          <Pattern
+            id={patternId}
+            width={TILE_SIZE}
+            height={TILE_SIZE}
+            patternUnits="userSpaceOnUse"
+          >
+            <Path d={TILE_PATH} fill="none" stroke={colors.accentText} strokeOpacity={0.08} />
+          </Pattern>
+        </Defs>
         <Rect width="100%" height={SKY_HEIGHT} fill={`url(#${patternId})`} />
       </Svg>
       <LinearGradient

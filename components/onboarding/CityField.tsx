@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CitySheet } from '@/components/prayer/CitySheet';
+import { FieldError } from '@/components/ui/FieldError';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatCityLabel, type PrayerCity } from '@/lib/cities/prayerCity';
 
@@ -34,11 +34,7 @@ export const CityField = ({ city, hasError, onChange }: Props): ReactElement => 
           onPress={() => setIsOpen(true)}
         />
       </RowGroup>
-      {hasError && (
-        <Text role="alert" variant="subhead" color="danger">
-          {t('onboarding.cityRequired')}
-        </Text>
-      )}
+      <FieldError message={hasError ? t('onboarding.cityRequired') : undefined} />
       <CitySheet
         isOpen={isOpen}
         selectedCityId={city?.id}

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface Props {
   icon: IconName;
@@ -17,6 +18,8 @@ interface Props {
 /** An inline strip for a note, a state or an error. */
 export const Notice = ({ icon, message, isError = false, children }: Props): ReactElement => {
   const { colors } = useTheme();
+  useAnnouncement(isError ? message : undefined);
+
   return (
     <View
       role={isError ? 'alert' : undefined}

@@ -1,5 +1,12 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +17,7 @@ import {
   SheetHeader,
 } from '@/components/ui/SheetParts';
 import { SCREEN_INSET, spacing } from '@/constants/theme';
+import { registerOpenSheet } from '@/stores/sheetStore';
 
 const MAX_HEIGHT_FRACTION = 0.85;
 
@@ -51,14 +59,20 @@ export const Sheet = ({
     };
   }, [isOpen]);
 
+  const close = useEffectEvent(onClose);
+
   useEffect(() => {
     if (!isOpen) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+    const unregister = registerOpenSheet(() => close());
+    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      close();
       return true;
     });
-    return () => subscription.remove();
-  }, [isOpen, onClose]);
+    return () => {
+      unregister();
+      backSubscription.remove();
+    };
+  }, [isOpen]);
 
   // A dismissal that the owner asked for must not call `onClose`: another sheet may be open by now.
   const handleDismiss = (): void => {
@@ -68,7 +82,12 @@ export const Sheet = ({
   };
 
   const header = <SheetHeader title={title} onClose={onClose} />;
-  const dialogProps = { role: 'dialog', 'aria-modal': true, 'aria-label': title } as const;
+  const dialogProps = {
+    role: 'dialog',
+    'aria-modal': true,
+    'aria-label': title,
+    onAccessibilityEscape: onClose,
+  } as const;
 
   return (
     <BottomSheetModal

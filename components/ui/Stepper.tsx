@@ -35,7 +35,12 @@ export const Stepper = ({
         disabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <Text variant="subheadStrong" align="center" aria-live="polite" style={styles.value}>
+      <Text
+        variant="subheadStrong"
+        align="center"
+        accessibilityLiveRegion="polite"
+        style={styles.value}
+      >
         {valueText}
       </Text>
       <IconButton

@@ -17,7 +17,7 @@ export const SwitchRow = ({ isOn, onChange, ...rowProps }: Props): ReactElement 
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           value={isOn}
           onValueChange={onChange}
           trackColor={{ false: colors.track, true: colors.accent }}

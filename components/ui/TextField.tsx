@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
 
+import { FieldError } from '@/components/ui/FieldError';
 import { InputBox } from '@/components/ui/InputBox';
 import { Overline } from '@/components/ui/Overline';
 import { Text } from '@/components/ui/Text';
@@ -18,11 +19,7 @@ export const TextField = ({ label, hint, error, ...inputProps }: Props): ReactEl
       {label}
     </Overline>
     <InputBox aria-label={label} hasError={Boolean(error)} {...inputProps} />
-    {error ? (
-      <Text role="alert" variant="subhead" color="danger" style={styles.caption}>
-        {error}
-      </Text>
-    ) : null}
+    <FieldError message={error} />
     {hint && !error ? (
       <Text variant="footnote" color="textSecondary" style={styles.caption}>
         {hint}

@@ -45,7 +45,7 @@ const startDevelopment = async (): Promise<void> => {
   const networkAddress = findNetworkAddress();
   console.log(`
   Server           http://${networkAddress}:${DEVELOPMENT_SERVER_PORT}
-  Phone (Expo)     exp://${networkAddress}:${PHONE_BUNDLER_PORT}
+  Phone (Expo)     http://${networkAddress}:${PHONE_BUNDLER_PORT}
   Browser preview  ${previewUrl}
 `);
 
