@@ -1,6 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 
 import { CounterRing } from '@/components/counter/CounterRing';
 import { PressableScale } from '@/components/ui/PressableScale';
@@ -24,6 +30,8 @@ export const CountButton = ({ counter, disabled, onPress }: Props): ReactElement
   const progress = useCounterProgress(counter);
   const minHeight = useWindowDimensions().height * MIN_HEIGHT_FRACTION;
   const [ringSize, setRingSize] = useState(minHeight);
+  // PressableScale would dim the final count of a finished room.
+  const Container = disabled ? Pressable : PressableScale;
 
   const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     // A screen under another one can be laid out at size 0.
@@ -31,7 +39,9 @@ export const CountButton = ({ counter, disabled, onPress }: Props): ReactElement
   };
 
   return (
-    <PressableScale
+    <Container
+      role="button"
+      android_disableSound
       aria-label={t('counter.countLabel', { value: progress.count, target: progress.target })}
       aria-live="polite"
       disabled={disabled}
@@ -41,7 +51,7 @@ export const CountButton = ({ counter, disabled, onPress }: Props): ReactElement
       <View onLayout={handleLayout} style={styles.ringArea}>
         <CounterRing size={ringSize} progress={progress} />
       </View>
-    </PressableScale>
+    </Container>
   );
 };
 
@@ -50,7 +60,7 @@ const styles = StyleSheet.create({
   // Absolute, so that the ring's size does not feed back into the height that it is taken from.
   ringArea: {
     position: 'absolute',
-    top: spacing.sm,
+    top: spacing.md,
     bottom: spacing.xs,
     left: spacing.xl,
     right: spacing.xl,

@@ -29,7 +29,13 @@ export const CounterBody = ({ counter, text, disabled = false, children }: Props
     <>
       {text ? <CounterText text={text} onPress={handleTap} /> : null}
       <CountButton counter={counter} disabled={disabled} onPress={handleTap} />
-      <Pressable accessible={false} tabIndex={-1} onPress={handleTap} style={styles.status}>
+      <Pressable
+        android_disableSound
+        accessible={false}
+        tabIndex={-1}
+        onPress={handleTap}
+        style={styles.status}
+      >
         {children}
       </Pressable>
     </>

@@ -38,6 +38,7 @@ export const CounterText = ({ text, onPress }: Props): ReactElement => {
       style={[styles.panel, !isPhrase && { ...elevation, backgroundColor: colors.surface }]}
     >
       <Pressable
+        android_disableSound
         accessible={false}
         tabIndex={-1}
         onPress={() => onPress()}

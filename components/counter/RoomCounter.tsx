@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CounterBody } from '@/components/counter/CounterBody';
 import { CounterControls } from '@/components/counter/CounterControls';
 import { CounterSkeleton } from '@/components/counter/CounterSkeleton';
+import { FinishedRoomActions } from '@/components/counter/FinishedRoomActions';
 import { RoomStatus } from '@/components/counter/RoomStatus';
 import { Screen } from '@/components/navigation/Screen';
 import { ScreenScrollView } from '@/components/navigation/ScreenScrollView';
@@ -17,7 +18,6 @@ import { useRoomSelector } from '@/hooks/sync/useRoomView';
 import { useSyncState } from '@/hooks/sync/useSyncState';
 import { useWatchRoom } from '@/hooks/sync/useWatchRoom';
 import { findDuaByText } from '@/lib/duas/findDuaByText';
-import { OTHER_ZIKIR_KEY } from '@/lib/history/history';
 import { getCounterPath } from '@/lib/routes';
 
 interface Props {
@@ -63,7 +63,6 @@ export const RoomCounter = ({ roomId }: Props): ReactElement => {
 
   const dua = findDuaByText(duas.pack?.items ?? [], room.zikirText);
   const counter: Counter = { sessionKey: `room/${roomId}`, duaId: dua?.id, roomId };
-  const personalPath = getCounterPath({ duaId: dua?.id ?? OTHER_ZIKIR_KEY });
   const isOpen = room.status === 'open';
 
   return (
@@ -73,14 +72,7 @@ export const RoomCounter = ({ roomId }: Props): ReactElement => {
       subtitle={t('counter.yourShare', { title: room.title })}
       pinned={<OfflineStrip />}
       footer={
-        isOpen ? (
-          <CounterControls counter={counter} />
-        ) : (
-          <Button
-            label={t('counter.room.countAlone')}
-            onPress={() => router.replace(personalPath)}
-          />
-        )
+        isOpen ? <CounterControls counter={counter} /> : <FinishedRoomActions counter={counter} />
       }
     >
       <CounterBody counter={counter} text={dua ?? room.zikirText ?? undefined} disabled={!isOpen}>

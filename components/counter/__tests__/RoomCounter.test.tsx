@@ -143,6 +143,29 @@ test('offline, the count that reaches the room’s target ends the counting', as
   expect(getButton('Count. 4 of 2')).toBeDisabled();
 });
 
+test('Undo reopens a room that an unsent count completed', async () => {
+  const { member } = await renderCounter(buildZikirRoom(4));
+  act(() => member.network.setOffline(true));
+  tapCounter(3);
+  await waitForSync();
+  tapCounter(1);
+
+  fireEvent.press(getButton('Undo'));
+
+  expect(getButton('Count. 3 of 2')).toBeEnabled();
+});
+
+test('a completing count that may have reached the server offers no Undo', async () => {
+  const { member } = await renderCounter(buildZikirRoom(4));
+  member.network.delayMs = 5000;
+
+  tapCounter(4);
+  await waitForSync(100);
+
+  expect(screen.getByText(/The room reached its target/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
 test('a hatim room has no counter', async () => {
   await renderCounter(HATIM);
 
