@@ -19,26 +19,30 @@ export const getPrayerGroup = (): NotificationGroup => ({
   name: i18n.t('prayer.reminders.channelName'),
 });
 
-/** The coming week's notifications, worded in the current language. */
+/**
+ * The coming week's notifications, worded in the current language. The last one asks the user to
+ * open the app: each rescheduling replaces it, so it fires only if the daily task did not run.
+ */
 export const planPrayerNotifications = (
   { city, method, reminders }: PrayerSettings,
   now: number,
 ): PlannedNotification[] => {
   if (!city) return [];
   const cityName = getCityName(city, selectLanguage([i18n.language]));
-  return planReminderTriggers(city, method, reminders, now).map(
-    ({ event, minutesBefore, triggerAt }) => {
-      const name = i18n.t(`prayer.names.${event.name}`);
-      return {
-        key: `${formatIsoDate(event.day)}-${event.name}`,
-        title:
-          minutesBefore === 0
-            ? i18n.t('prayer.reminders.dueNow', { name })
-            : i18n.t('prayer.reminders.dueSoon', { name, minutes: minutesBefore }),
-        body: `${formatClockTime(city.timeZone, event.instant)} · ${cityName}`,
-        triggerAt,
-        path: '/adhan',
-      };
-    },
-  );
+  const triggers = planReminderTriggers(city, method, reminders, now);
+  const lastTriggerAt = Math.max(...triggers.map(({ triggerAt }) => triggerAt));
+  return triggers.map(({ event, minutesBefore, triggerAt }) => {
+    const name = i18n.t(`prayer.names.${event.name}`);
+    const body = `${formatClockTime(city.timeZone, event.instant)} · ${cityName}`;
+    return {
+      key: `${formatIsoDate(event.day)}-${event.name}`,
+      title:
+        minutesBefore === 0
+          ? i18n.t('prayer.reminders.dueNow', { name })
+          : i18n.t('prayer.reminders.dueSoon', { name, minutes: minutesBefore }),
+      body: triggerAt === lastTriggerAt ? `${body}\n${i18n.t('prayer.reminders.renewal')}` : body,
+      triggerAt,
+      path: '/adhan',
+    };
+  });
 };
