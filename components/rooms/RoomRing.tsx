@@ -11,14 +11,16 @@ const LARGE_RING_SIZE = 88;
 interface Props {
   view: RoomView;
   size: number;
+  /** Replaces the percentage in the centre. */
+  text?: string;
 }
 
 /** A room's progress: a bead for each part of a hatim, and a continuous ring for larger targets. */
-export const RoomRing = ({ view: { room, tasks, progress }, size }: Props): ReactElement => {
+export const RoomRing = ({ view: { room, tasks, progress }, size, text }: Props): ReactElement => {
   const { formatPercent } = useFormatters();
   const label = (
     <Text variant={size >= LARGE_RING_SIZE ? 'title' : 'footnoteStrong'} maxFontSizeMultiplier={1}>
-      {formatPercent(progress.percent)}
+      {text ?? formatPercent(progress.percent)}
     </Text>
   );
 

@@ -1,7 +1,7 @@
 import { joiResolver } from '@hookform/resolvers/joi';
 import Joi from 'joi';
 import { useState } from 'react';
-import { useForm, type Resolver, type UseFormReturn } from 'react-hook-form';
+import { useForm, type FieldErrors, type Resolver, type UseFormReturn } from 'react-hook-form';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { useDuaReminderPermission } from '@/hooks/rooms/useDuaReminders';
@@ -47,6 +47,9 @@ const resolver = joiResolver(
   }),
 );
 
+/** In screen order. The library would focus in mount order, which puts the zikir fields last. */
+const FOCUS_ORDER = ['zikirText', 'target', 'title', 'note', 'nickname'] as const;
+
 export const getCustomaryTarget = (dua: Dua): number => dua.groupTarget ?? dua.defaultCount;
 
 interface CreateRoomFormState {
@@ -67,6 +70,7 @@ export const useCreateRoomForm = (initialDua: Dua | undefined): CreateRoomFormSt
 
   const form = useForm<CreateRoomValues, unknown, NewRoom>({
     resolver: resolver as Resolver<CreateRoomValues, unknown, NewRoom>,
+    shouldFocusError: false,
     defaultValues: {
       type: initialDua ? 'zikir' : 'hatim',
       title: initialDua?.title[language] ?? '',
@@ -78,7 +82,7 @@ export const useCreateRoomForm = (initialDua: Dua | undefined): CreateRoomFormSt
     },
   });
 
-  const submit = form.handleSubmit(async (newRoom) => {
+  const createRoom = async (newRoom: NewRoom): Promise<void> => {
     try {
       const room = await roomSync.createRoom(newRoom);
       setCreatedRoomId(room.id);
@@ -86,7 +90,12 @@ export const useCreateRoomForm = (initialDua: Dua | undefined): CreateRoomFormSt
     } catch (error) {
       form.setError('root', { message: describeRoomError(getRoomErrorCode(error)) });
     }
-  });
+  };
 
-  return { form, submit, createdRoomId };
+  const focusFirstError = (errors: FieldErrors<CreateRoomValues>): void => {
+    const name = FOCUS_ORDER.find((fieldName) => fieldName in errors);
+    if (name) form.setFocus(name);
+  };
+
+  return { form, submit: form.handleSubmit(createRoom, focusFirstError), createdRoomId };
 };

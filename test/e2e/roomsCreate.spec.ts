@@ -35,6 +35,15 @@ test('acceptance 2: a new hatim has a 6-character code and 30 free columns', asy
   await expect(device.getButton(/^Part \d+, Free$/)).toHaveCount(30);
 });
 
+test('a refused form focuses its topmost invalid field', async ({ openDevice }) => {
+  const device = await openDevice({ path: '/rooms/create' });
+  await device.getText('Zikir').click();
+  await device.getButton(/^Dua or zikir:/).click();
+  await device.getButton('Write my own').click();
+  await device.getButton('Create room').click();
+  await expect(device.page.getByRole('textbox', { name: 'Dua text' })).toBeFocused();
+});
+
 test('Back from the code screen skips the form', async ({ openDevice }) => {
   const device = await openDevice();
   await createHatim(device);
@@ -117,6 +126,6 @@ test('acceptance 11: the database holds room records and no counter history', as
   ]);
   const rows = await readRoomRows(roomId);
   expect(rows).toEqual(rowsBeforePersonalCounts);
-  // Two sittings left one running total, and no row for either of them.
+  // Two counter sessions left one running total, and no row for either of them.
   expect(rows.map((tableRows) => tableRows.length)).toEqual([1, 1, 0, 1]);
 });

@@ -17,7 +17,9 @@ const openPathInRunningApp = (device, path) =>
     path,
   );
 
-test('acceptance 3: a new member appears on both devices', async ({ openDevice }) => {
+test('acceptance 3: joining with the code and a nickname adds a row on both devices', async ({
+  openDevice,
+}) => {
   const { roomId, code, deviceOptions } = await createRoom();
   const creator = await openDevice({ ...deviceOptions, path: `/(tabs)/(rooms)/room/${roomId}` });
   await expect(creator.getButton('You')).toBeVisible();
@@ -33,7 +35,9 @@ test('acceptance 3: a new member appears on both devices', async ({ openDevice }
   await expect(member.getButton('Ayşe')).toBeVisible();
 });
 
-test('acceptance 4: a nickname in another case is taken', async ({ openDevice }) => {
+test('acceptance 4: joining with the same nickname in different case shows "Nickname taken"', async ({
+  openDevice,
+}) => {
   const { code } = await createRoom({ nickname: 'İsmail' });
   const device = await openDevice({ path: '/rooms/join' });
   await submitJoinForm(device, code, 'iSMAİL');

@@ -49,13 +49,9 @@ export const CreateRoomForm = ({ duas, initialDua }: Props): ReactElement => {
       />
       <DuaDateField value={duaDateField.value} onChange={duaDateField.onChange} />
       <NicknameField control={control} label={t('rooms.nickname')} />
-      {Object.keys(errors).length > 0 && (
-        <Notice
-          isError
-          icon="alert-circle-outline"
-          message={errors.root?.message ?? t('rooms.create.checkFields')}
-        />
-      )}
+      {errors.root?.message ? (
+        <Notice isError icon="alert-circle-outline" message={errors.root.message} />
+      ) : null}
       <Button label={t('rooms.create.submit')} isLoading={isSubmitting} onPress={submit} />
       <DiscardGuard hasUnsavedInput={hasInput && createdRoomId === null} />
       {/* It replaces the form, in the render that lifts the guard. */}

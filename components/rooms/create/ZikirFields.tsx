@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useImperativeHandle, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -26,6 +26,13 @@ export const ZikirFields = ({ form, duas }: Props): ReactElement => {
   const [isOwnText, setIsOwnText] = useState(field.value !== '' && !selectedDua);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const selectionTitle = selectedDua?.title[language] ?? t('rooms.create.chooseDua');
+
+  // Without a text input, focusing the dua field opens its picker.
+  useImperativeHandle(
+    isOwnText ? null : field.ref,
+    () => ({ focus: () => setIsPickerOpen(true) }),
+    [],
+  );
 
   const selectDua = (dua: Dua): void => {
     const options = { shouldDirty: true, shouldValidate: true };

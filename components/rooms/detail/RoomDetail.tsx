@@ -41,13 +41,12 @@ export const RoomDetail = ({ view }: Props): ReactElement => {
       sky={isCompleted ? 'brand' : undefined}
       actions={
         <>
-          {room.status === 'open' && (
-            <IconButton
-              icon="share-outline"
-              label={t('room.invite')}
-              onPress={() => router.push(getInvitePath(room.id))}
-            />
-          )}
+          <IconButton
+            icon="share-outline"
+            label={t('room.invite')}
+            disabled={room.status !== 'open'}
+            onPress={() => router.push(getInvitePath(room.id))}
+          />
           <IconButton
             icon="ellipsis-horizontal"
             label={t('room.menu.open')}

@@ -63,7 +63,7 @@ export const TaskRoomBody = ({ view, sheets, selection, onComplete }: Props): Re
       <View style={styles.top}>
         {isCompleted ? <Completion view={view} /> : <TaskSummary view={view} />}
         {room.status === 'open' && (
-          <ShareCard view={view} onComplete={onComplete} onOpenTask={sheets.openTask} />
+          <ShareCard view={view} onComplete={onComplete} onOpenMember={sheets.openMember} />
         )}
         {room.status === 'closed' && <ClosedNotice />}
         <SegmentedControl options={tabs} value={tab} onChange={selectTab} />

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { radii, TOUCH_TARGET } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormatters } from '@/hooks/useLanguage';
 import { useToday } from '@/hooks/useToday';
 import { parseDateKey, toDateKey } from '@/lib/dates/dateKey';
@@ -27,6 +28,8 @@ export const CalendarHeader = ({ month, addMonth }: HeaderProps): ReactElement =
   const weekdays = Array.from({ length: 7 }, (_, dayIndex) =>
     formatDate(addDays(startOfISOWeek(firstDay), dayIndex), 'shortWeekday'),
   );
+  const monthName = formatDate(firstDay, 'monthYear');
+  useAnnouncement(monthName);
 
   return (
     <View>
@@ -38,8 +41,8 @@ export const CalendarHeader = ({ month, addMonth }: HeaderProps): ReactElement =
           disabled={toDateKey(firstDay) <= today}
           onPress={() => addMonth(-1)}
         />
-        <Text variant="bodyStrong" align="center" aria-live="polite" style={styles.column}>
-          {formatDate(firstDay, 'monthYear')}
+        <Text variant="bodyStrong" align="center" style={styles.column}>
+          {monthName}
         </Text>
         <IconButton
           isPlain

@@ -4,12 +4,11 @@ import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
 import { CalendarDay, CalendarHeader } from '@/components/rooms/duaDate/CalendarParts';
+import { PickerFrame } from '@/components/rooms/PickerFrame';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { Overline } from '@/components/ui/Overline';
 import { Text } from '@/components/ui/Text';
-import { radii, spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/ThemeContext';
+import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useLanguage';
 import { useToday } from '@/hooks/useToday';
 import { parseDateKey, type DateKey } from '@/lib/dates/dateKey';
@@ -25,7 +24,6 @@ interface Props {
 /** The calendar unfolds under the field, so the field also works inside a sheet. */
 export const DuaDateField = ({ value, onChange }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { formatDate } = useFormatters();
   const today = useToday();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -33,7 +31,6 @@ export const DuaDateField = ({ value, onChange }: Props): ReactElement => {
   const valueText = value
     ? formatDate(parseDateKey(value), 'weekdayDayMonth')
     : t('room.duaDate.none');
-  const borderColor = isExpanded ? colors.primary : colors.track;
 
   const toggleCalendar = (): void => {
     Keyboard.dismiss();
@@ -46,56 +43,48 @@ export const DuaDateField = ({ value, onChange }: Props): ReactElement => {
   };
 
   return (
-    <View style={styles.field}>
-      <Overline aria-hidden style={styles.caption}>
-        {label}
-      </Overline>
-      <View style={[styles.box, { backgroundColor: colors.surface, borderColor }]}>
-        <View style={styles.line}>
-          <Pressable
-            role="button"
-            aria-label={`${label}: ${valueText}`}
-            aria-expanded={isExpanded}
-            onPress={toggleCalendar}
-            style={[styles.line, styles.toggle]}
-          >
-            <Icon name="calendar-outline" size={20} color="accentText" />
-            <Text color={value ? 'text' : 'textSecondary'} style={styles.value}>
-              {valueText}
-            </Text>
-          </Pressable>
-          {value && (
-            <IconButton
-              isPlain
-              icon="close-circle"
-              color="textSecondary"
-              label={t('room.duaDate.clear')}
-              onPress={() => selectDate(null)}
-            />
-          )}
-        </View>
-        {isExpanded && (
-          <Calendar
-            hideExtraDays
-            firstDay={MONDAY}
-            initialDate={value && value > today ? value : today}
-            markedDates={value ? { [value]: { selected: true } } : undefined}
-            customHeader={CalendarHeader}
-            dayComponent={CalendarDay}
-            theme={CALENDAR_THEME}
-            style={styles.calendar}
-            onDayPress={(day) => selectDate(day.dateString)}
+    <PickerFrame label={label} isActive={isExpanded}>
+      <View style={styles.line}>
+        <Pressable
+          role="button"
+          aria-label={`${label}: ${valueText}`}
+          aria-expanded={isExpanded}
+          onPress={toggleCalendar}
+          style={[styles.line, styles.toggle]}
+        >
+          <Icon name="calendar-outline" size={20} color="accentText" />
+          <Text color={value ? 'text' : 'textSecondary'} style={styles.value}>
+            {valueText}
+          </Text>
+        </Pressable>
+        {value && (
+          <IconButton
+            isPlain
+            icon="close-circle"
+            color="textSecondary"
+            label={t('room.duaDate.clear')}
+            onPress={() => selectDate(null)}
           />
         )}
       </View>
-    </View>
+      {isExpanded && (
+        <Calendar
+          hideExtraDays
+          firstDay={MONDAY}
+          initialDate={value && value > today ? value : today}
+          markedDates={value ? { [value]: { selected: true } } : undefined}
+          customHeader={CalendarHeader}
+          dayComponent={CalendarDay}
+          theme={CALENDAR_THEME}
+          style={styles.calendar}
+          onDayPress={(day) => selectDate(day.dateString)}
+        />
+      )}
+    </PickerFrame>
   );
 };
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.sm },
-  caption: { paddingHorizontal: spacing.xs },
-  box: { borderWidth: 1, borderRadius: radii.control },
   line: { flexDirection: 'row', alignItems: 'center' },
   toggle: { flex: 1, minHeight: 52, gap: spacing.sm, paddingHorizontal: spacing.lg },
   value: { flex: 1, paddingVertical: spacing.sm },

@@ -2,17 +2,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { goBack } from '@/components/navigation/Header';
 import { InviteCard } from '@/components/rooms/invite/InviteCard';
-import { RoomsLoadError } from '@/components/rooms/RoomsLoadError';
-import { Button } from '@/components/ui/Button';
+import { RoomUnavailable } from '@/components/rooms/RoomUnavailable';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
-import { useSyncState } from '@/hooks/sync/useSyncState';
 import type { RoomView } from '@/lib/sync/roomView';
+
+const InviteSkeleton = (): ReactElement => (
+  <Skeleton>
+    <SkeletonBlock height={440} borderRadius={radii.card} />
+  </Skeleton>
+);
 
 interface Props {
   view: RoomView | undefined;
@@ -20,27 +23,8 @@ interface Props {
 
 export const InviteContent = ({ view }: Props): ReactElement => {
   const { t } = useTranslation();
-  const loadStatus = useSyncState((state) => state.loadStatus);
 
-  if (loadStatus === 'failed') return <RoomsLoadError />;
-  if (loadStatus === 'loading') {
-    return (
-      <Skeleton>
-        <SkeletonBlock height={440} borderRadius={radii.card} />
-      </Skeleton>
-    );
-  }
-  if (!view) {
-    return (
-      <EmptyState
-        icon="people-outline"
-        title={t('errors.room.room_not_found')}
-        message={t('rooms.invite.missingMessage')}
-      >
-        <Button label={t('common.back')} onPress={goBack} />
-      </EmptyState>
-    );
-  }
+  if (!view) return <RoomUnavailable skeleton={<InviteSkeleton />} />;
   if (view.room.status !== 'open') {
     return (
       <EmptyState

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BeadRing } from '@/components/brand/BeadRing';
-import { ProgressRing } from '@/components/brand/ProgressRing';
+import { RoomRing } from '@/components/rooms/RoomRing';
 import { SHARE_RING_SIZE, ShareRow } from '@/components/rooms/shares/ShareRow';
-import { Text } from '@/components/ui/Text';
 import { useTaskTitle } from '@/hooks/rooms/useTaskTitle';
 import { getIndexesInState } from '@/lib/roomStatus/roomTasks';
 import { getTaskPath } from '@/lib/routes';
@@ -20,7 +18,7 @@ interface Props {
 /** Stands for all of the user's tasks in one room, and opens the one that is being read. */
 export const TaskShareRow = ({ view, type }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { room, tasks, progress } = view;
+  const { room } = view;
   const indexes = getIndexesInState(view.myTasks, 'assigned');
   const startedIndex = useReadingStore(({ taskRefs }) =>
     indexes.find((index) => getTaskKey(room.id, index) in taskRefs),
@@ -28,11 +26,6 @@ export const TaskShareRow = ({ view, type }: Props): ReactElement => {
   const currentIndex = startedIndex ?? Math.min(...indexes);
   const title = useTaskTitle(room.id, type, currentIndex);
   const otherCount = indexes.length - 1;
-  const indexLabel = (
-    <Text variant="footnoteStrong" maxFontSizeMultiplier={1}>
-      {currentIndex}
-    </Text>
-  );
 
   return (
     <ShareRow
@@ -42,17 +35,7 @@ export const TaskShareRow = ({ view, type }: Props): ReactElement => {
         otherCount > 0 ? t(`rooms.shares.moreTasks.${type}`, { count: otherCount }) : undefined
       }
       path={getTaskPath(room, currentIndex)}
-      ring={
-        type === 'hatim' ? (
-          <BeadRing size={SHARE_RING_SIZE} beads={tasks.map((task) => task.state)}>
-            {indexLabel}
-          </BeadRing>
-        ) : (
-          <ProgressRing size={SHARE_RING_SIZE} fraction={progress.doneCount / progress.target}>
-            {indexLabel}
-          </ProgressRing>
-        )
-      }
+      ring={<RoomRing view={view} size={SHARE_RING_SIZE} text={String(currentIndex)} />}
     />
   );
 };

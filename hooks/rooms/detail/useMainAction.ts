@@ -11,10 +11,11 @@ import type { RoomView } from '@/lib/sync/roomView';
 interface MainAction {
   label: string;
   isLoading?: boolean;
+  disabled?: boolean;
   onPress(): void;
 }
 
-/** The button at the foot of the room; null when the user has nothing to start. */
+/** The button at the foot of the room; null while an open room has no free task. */
 export const useMainAction = (view: RoomView, onRestart: () => void): MainAction | null => {
   const { t } = useTranslation();
   const { roomSync } = useServices();
@@ -29,22 +30,25 @@ export const useMainAction = (view: RoomView, onRestart: () => void): MainAction
       onPress: () => router.replace(getRoomPath(nextRoomId)),
     };
   }
-  if (room.status !== 'open') {
-    const canRestart = view.isCreator && room.nextRoomId === null;
-    return canRestart ? { label: t('room.restart.action'), onPress: onRestart } : null;
+  const isFinished = room.status !== 'open';
+  if (isFinished && view.isCreator && room.nextRoomId === null) {
+    return { label: t('room.restart.action'), onPress: onRestart };
   }
   if (room.type === 'zikir') {
     return {
       label: t('room.zikir.openCounter'),
+      disabled: isFinished,
       onPress: () => router.push(getCounterPath({ roomId: room.id })),
     };
   }
 
+  const takeTask = (): void => void roomSync.takeTask(room.id);
+  if (isFinished) return { label: t('room.task.takeAny'), disabled: true, onPress: takeTask };
   const index = findLowestFreeIndex(view.tasks);
   if (index === undefined) return null;
   return {
     label: t(`room.${room.type}.takeNext`, { index }),
     isLoading: view.waitingClaimCount > 0 && !isOffline,
-    onPress: () => roomSync.takeTask(room.id),
+    onPress: takeTask,
   };
 };

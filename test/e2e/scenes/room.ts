@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createRoom, joinRoom } from '@/test/e2e/support/rooms';
 import {
   arrangeTasks,
+  blockKeychain,
   chooseMenuAction,
   createRange,
   disconnectDevice,
@@ -27,19 +28,29 @@ const arrangeHatim = async (fields = HATIM) => {
   await arrangeTasks(creator, [1, 2, 5], [1, 2]);
   const members = await joinMembers(creator.code, 6);
   await arrangeTasks(members[0], [3, 4], [3]);
-  for (const [position, member] of members.slice(1).entries()) {
-    const indexes = createRange(6 + position * 3, 8 + position * 3);
-    await arrangeTasks(member, indexes, indexes.slice(0, 1 + (position % 3)));
+  for (const [memberIndex, member] of members.slice(1).entries()) {
+    const indexes = createRange(6 + memberIndex * 3, 8 + memberIndex * 3);
+    await arrangeTasks(member, indexes, indexes.slice(0, 1 + (memberIndex % 3)));
   }
   return creator;
 };
 
-const openHatim = async (openDevice) => openRoom(openDevice, await arrangeHatim());
+const openHatim = async (openDevice) =>
+  openRoom(openDevice, await arrangeHatim(), { time: '2027-02-08T09:00:00+03:00' });
+
+const openCompletedRoom = async (openDevice, member) => {
+  const device = await openRoom(openDevice, member);
+  await device.page
+    .getByText(/^(Rabbenâ|Sübhâne)/)
+    .first()
+    .waitFor();
+  return device;
+};
 
 const openCompletedHatim = async (openDevice) => {
   const creator = await arrangeHatim();
   for (const index of createRange(1, 30)) await creator.write(`tasks/${index}/complete`);
-  return openRoom(openDevice, creator);
+  return openCompletedRoom(openDevice, creator);
 };
 
 const createMenuScene = (action) => async (openDevice) => {
@@ -55,14 +66,19 @@ const openTevhid = async (openDevice) => {
   const creator = await createZikirRoom(70_000);
   await creator.write('members', { id: randomUUID(), nickname: 'Babaanne' });
   const members = await joinMembers(creator.code, 8);
-  for (const [position, member] of [creator, ...members].entries()) {
-    await member.write('zikir-deltas', { delta: 7000 - ((position * 1733 + 2100) % 5000) });
+  for (const [memberIndex, member] of [creator, ...members].entries()) {
+    await member.write('zikir-deltas', { delta: 7000 - ((memberIndex * 1733 + 2100) % 5000) });
   }
   return openRoom(openDevice, creator);
 };
 
 export const scenes = {
   new: async (openDevice) => openRoom(openDevice, await createRoom()),
+  'share-done': async (openDevice) => {
+    const creator = await createRoom({ title: 'Haftalık Cevşen', type: 'cevsen' });
+    await arrangeTasks(creator, [1, 2], [1, 2]);
+    return openRoom(openDevice, creator);
+  },
   people: openHatim,
   parts: async (openDevice) => {
     const device = await openHatim(openDevice);
@@ -137,15 +153,32 @@ export const scenes = {
     return device;
   },
   zikir: openTevhid,
+  'zikir-longest-offline': async (openDevice) => {
+    const creator = await createZikirRoom(1_000_000);
+    const member = await joinRoom(creator.code, 'Abdurrahman Karaosmanlar');
+    await member.write('zikir-deltas', { delta: 888_888 });
+    const device = await openRoom(openDevice, creator);
+    await device.setOffline(true);
+    await device.getText(device.t('common.offline')).waitFor();
+    return device;
+  },
   'zikir-member': async (openDevice) => {
     const device = await openTevhid(openDevice);
     await device.getButton(/^Babaanne/).click();
     return device;
   },
+  'zikir-last-count': async (openDevice) => {
+    const device = await scenes['zikir-member'](openDevice);
+    await device.page.getByLabel(device.t('room.member.amount')).fill('70000');
+    await device.getButton(device.t('room.member.addCount')).click();
+    await device.getText(device.t('room.member.lastCount')).waitFor();
+    return device;
+  },
   'zikir-completed': async (openDevice) => {
     const creator = await createZikirRoom(1000);
+    const member = await joinRoom(creator.code, 'Mehmet');
     await creator.write('zikir-deltas', { delta: 1000 });
-    return openRoom(openDevice, creator);
+    return openCompletedRoom(openDevice, member);
   },
   completed: openCompletedHatim,
   restart: async (openDevice) => {
@@ -157,6 +190,12 @@ export const scenes = {
     const creator = await arrangeHatim();
     await creator.write('close');
     return openRoom(openDevice, creator);
+  },
+  loading: async (openDevice) => {
+    const path = '/(tabs)/(rooms)/room/unknown';
+    const device = await openDevice({ path, ...blockKeychain('loading') });
+    await device.getText(device.t('room.missing.header')).waitFor();
+    return device;
   },
   missing: async (openDevice) => {
     const device = await openDevice({ path: '/(tabs)/(rooms)/room/unknown' });

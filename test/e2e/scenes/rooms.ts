@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createDemoRooms } from '@/dev/demo/demoRooms';
 import { createRoom, joinRoom } from '@/test/e2e/support/rooms';
+import { blockKeychain } from '@/test/e2e/support/roomScreen';
 
 const LONGEST_TITLE = 'Rahmetli Abdurrahman dedemizin ruhu için Ramazan-ı Şerif hatmi'.slice(0, 60);
 
@@ -26,7 +27,7 @@ const openDemoDevice = async (openDevice, path) => {
 
 const openLongestRoom = async (openDevice, path) => {
   const creator = await createRoom({ title: LONGEST_TITLE, type: 'cevsen', duaDate: '2099-09-30' });
-  const indexes = Array.from({ length: 40 }, (_, position) => position * 2 + 1);
+  const indexes = Array.from({ length: 40 }, (_, index) => index * 2 + 1);
   await creator.write('tasks/claim-batch', { indexes });
   const device = await openDevice({ ...creator.deviceOptions, path });
   await device.page.getByText(LONGEST_TITLE).waitFor();
@@ -45,6 +46,18 @@ export const scenes = {
   'list-empty': async (openDevice) => {
     const device = await openDevice({ path: '/rooms' });
     await device.getText(device.t('rooms.list.emptyTitle')).waitFor();
+    return device;
+  },
+
+  'list-loading': async (openDevice) => {
+    const device = await openDevice({ path: '/rooms', ...blockKeychain('loading') });
+    await device.getButton(device.t('rooms.list.create')).waitFor();
+    return device;
+  },
+
+  'list-error': async (openDevice) => {
+    const device = await openDevice({ path: '/rooms', ...blockKeychain('failed') });
+    await device.getText(device.t('rooms.list.failedTitle')).waitFor();
     return device;
   },
 
@@ -73,6 +86,7 @@ export const scenes = {
     const device = await openCreateForm(openDevice);
     await device.getText(device.t('rooms.types.zikir')).click();
     await device.getButton(device.t('rooms.create.submit')).click();
+    await device.getButton(device.t('common.close')).click();
     await device.getText(device.t('errors.field.zikirTextRequired')).scrollIntoViewIfNeeded();
     return device;
   },
@@ -111,13 +125,21 @@ export const scenes = {
 
   'invite-missing': async (openDevice) => {
     const device = await openDevice({ path: '/(tabs)/(rooms)/room/unknown/invite' });
-    await device.getText(device.t('rooms.invite.missingMessage')).waitFor();
+    await device.getText(device.t('room.missing.message')).waitFor();
     return device;
   },
 
   join: async (openDevice) => {
     const device = await openDevice({ path: '/rooms/join' });
     await device.getText(device.t('rooms.join.codeHint')).waitFor();
+    return device;
+  },
+
+  'join-offline': async (openDevice) => {
+    const device = await openDevice({ path: '/join/K7M4QX' });
+    await device.setOffline(true);
+    await device.getButton(device.t('rooms.join.submit')).click();
+    await device.getText(device.t('errors.room.unreachable')).waitFor();
     return device;
   },
 

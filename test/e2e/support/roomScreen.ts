@@ -12,9 +12,9 @@ const FIRST_NAMES =
 /** Joins up to 200 members in a fixed order: "Zeynep A.", "İsmail A.", and so on to "İbrahim J.". */
 export const joinMembers = async (code: string, memberCount: number): Promise<ApiMember[]> => {
   const members: ApiMember[] = [];
-  for (let position = 0; position < memberCount; position++) {
-    const initial = 'ABCDEFGHIJ'[Math.floor(position / FIRST_NAMES.length)];
-    members.push(await joinRoom(code, `${FIRST_NAMES[position % FIRST_NAMES.length]} ${initial}.`));
+  for (let index = 0; index < memberCount; index++) {
+    const initial = 'ABCDEFGHIJ'[Math.floor(index / FIRST_NAMES.length)];
+    members.push(await joinRoom(code, `${FIRST_NAMES[index % FIRST_NAMES.length]} ${initial}.`));
   }
   return members;
 };
@@ -68,3 +68,18 @@ export const chooseMenuAction = async (device: Device, name: string): Promise<vo
 
 export const selectRoomTab = (device: Device, name: string): Promise<void> =>
   device.page.getByRole('tab', { name, exact: true }).click();
+
+/** Makes the keychain's stand-in hang or throw, which leaves the rooms in that `loadStatus`. */
+export const blockKeychain = (loadStatus: 'loading' | 'failed'): DeviceOptions => ({
+  prepare: (context) =>
+    context.addInitScript((status) => {
+      const { getItem } = Storage.prototype;
+      Object.assign(Storage.prototype, {
+        getItem(this: Storage, key: string) {
+          if (!key.startsWith('secure:')) return getItem.call(this, key);
+          if (status === 'failed') throw new Error(`Cannot read ${key}`);
+          return new Promise(() => undefined);
+        },
+      });
+    }, loadStatus),
+});

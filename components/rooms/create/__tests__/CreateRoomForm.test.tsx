@@ -46,10 +46,18 @@ describe('creating a room', () => {
     const { device } = await renderForm();
     await selectType(/^Zikir/);
     await pressButton('Create room');
+    await pressButton('Close');
     expect(screen.getByText('Choose a dua or write your own.')).toBeOnTheScreen();
     expect(screen.getByText('Enter a number.')).toBeOnTheScreen();
     expect(screen.getByText('Give the room a title.')).toBeOnTheScreen();
     expect(device.network.calls).toEqual([]);
+  });
+
+  it('opens the picker when the dua is the first missing input', async () => {
+    await renderForm();
+    await selectType(/^Zikir/);
+    await pressButton('Create room');
+    expect(screen.getByRole('button', { name: 'Write my own' })).toBeOnTheScreen();
   });
 
   it('stores the Arabic and the customary target of a catalogue dua', async () => {

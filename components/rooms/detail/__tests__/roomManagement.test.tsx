@@ -69,6 +69,15 @@ test('a closed room says so and offers no task', async () => {
   expect(screen.queryByLabelText(/^Take a task/)).toBeNull();
 });
 
+test('a closed zikir room disables its counter for a member', async () => {
+  const { creator, member, roomId } = await arrangeRoom(buildZikirRoom(100));
+  await renderRoom(member, roomId);
+
+  await runAndSync(() => creator.roomSync.closeRoom(roomId));
+
+  expect(screen.getByRole('button', { name: 'Open counter' })).toBeDisabled();
+});
+
 test('leaving goes back and drops the room', async () => {
   const { member, roomId } = await arrangeRoom();
   await renderRoom(member, roomId);
@@ -127,17 +136,48 @@ test('counts made offline show as waiting in the share row', async () => {
   expect(screen.getByText('10 / 50')).toBeOnTheScreen();
 });
 
-test('the creator adds and corrects the count of a person without the app', async () => {
-  const { creator, roomId, getRecords } = await arrangeRoom(buildZikirRoom(9000));
-  creator.roomSync.addMember(roomId, 'Babaanne');
-  await renderRoom(creator, roomId);
-  await pressControl(/^Babaanne/);
+describe('the count of a person without the app', () => {
+  const openCountForm = async (target) => {
+    const { creator, roomId, getRecords } = await arrangeRoom(buildZikirRoom(target));
+    creator.roomSync.addMember(roomId, 'Babaanne');
+    await renderRoom(creator, roomId);
+    await pressControl(/^Babaanne/);
+    return getRecords;
+  };
 
-  await typeInField('Amount', '1.000');
-  await pressControl('Add');
-  await typeInField('Amount', '100');
-  await pressControl('Subtract');
-  await runAndSync(undefined, 3000);
+  const submitAmount = async (amount, buttonName) => {
+    await typeInField('Amount', amount);
+    await pressControl(buttonName);
+    await runAndSync(undefined, 3000);
+  };
 
-  expect(getRecords().shares.map((share) => share.count)).toEqual([0, 0, 900]);
+  test('is added to and corrected by the creator', async () => {
+    const getRecords = await openCountForm(9000);
+
+    await submitAmount('1.000', 'Add');
+    await submitAmount('100', 'Subtract');
+
+    expect(getRecords().shares.map((share) => share.count)).toEqual([0, 0, 900]);
+  });
+
+  test('completes the room after a confirmation', async () => {
+    const getRecords = await openCountForm(90);
+    await submitAmount('90', 'Add');
+    expect(getRecords().room.status).toBe('open');
+
+    await pressControl('Complete');
+    await runAndSync(undefined, 3000);
+
+    expect(getRecords().room.status).toBe('completed');
+  });
+
+  test('stays in its field when the confirmation is cancelled', async () => {
+    const getRecords = await openCountForm(90);
+    await submitAmount('900', 'Add');
+
+    await pressControl('Cancel');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('900');
+    expect(getRecords().shares.map((share) => share.count)).toEqual([0, 0, 0]);
+  });
 });

@@ -36,6 +36,18 @@ test('the share card shows the verses of the lowest unfinished part and opens it
   expect(router.push).toHaveBeenLastCalledWith(`/quran/part/7?roomId=${roomId}`);
 });
 
+test("the share card leads to the user's other tasks", async () => {
+  const { member, roomId } = await arrangeRoom();
+  member.roomSync.claimTasks(roomId, [7, 9, 12]);
+  await renderRoom(member, roomId);
+
+  await pressControl('2 more parts');
+  await pressControl(/^Part 12/);
+  await pressControl('Open');
+
+  expect(router.push).toHaveBeenLastCalledWith(`/quran/part/12?roomId=${roomId}`);
+});
+
 test('Release frees the task', async () => {
   const { member, roomId } = await arrangeRoom();
   member.roomSync.claimTasks(roomId, [7]);

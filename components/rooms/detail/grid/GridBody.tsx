@@ -11,6 +11,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { useRoomLabels } from '@/hooks/rooms/detail/useRoomLabels';
 import type { SheetControls } from '@/hooks/rooms/detail/useRoomSheets';
 import type { RowWindow } from '@/hooks/rooms/detail/useRowWindow';
+import { getHiddenColumnCount } from '@/lib/roomStatus/gridColumns';
 import { listMemberRows } from '@/lib/roomStatus/memberRows';
 import { getIndexesInState, groupTasksByAssignee } from '@/lib/roomStatus/roomTasks';
 import type { RoomView } from '@/lib/sync/roomView';
@@ -37,14 +38,14 @@ export const GridBody = ({ view, rowWindow, scrollX, sheets }: Props): ReactElem
     .map((member, offset) => ({ member, rowIndex: startIndex + offset }));
   const tasksByAssignee = groupTasksByAssignee(view.tasks);
   const height = members.length * CELL_SIZE;
-  const [currentIndex] = getIndexesInState(view.myTasks, 'assigned');
+  const ownIndexes = getIndexesInState(view.myTasks, 'assigned');
+  const hasOwnTask = ownIndexes.length > 0;
+  const ownOffset =
+    getHiddenColumnCount(ownIndexes, Math.floor(viewportWidth / CELL_SIZE)) * CELL_SIZE;
 
   useEffect(() => {
-    if (currentIndex === undefined) return;
-    const isOnFirstPage = currentIndex * CELL_SIZE <= viewportWidth;
-    const firstColumn = isOnFirstPage ? 0 : currentIndex - 2;
-    scrollViewRef.current?.scrollTo({ x: firstColumn * CELL_SIZE, animated: false });
-  }, [currentIndex, viewportWidth]);
+    if (hasOwnTask) scrollViewRef.current?.scrollTo({ x: ownOffset, animated: false });
+  }, [hasOwnTask, ownOffset]);
 
   // The next mount starts at the first column, and so must the header.
   useEffect(() => () => scrollX.set(0), [scrollX]);

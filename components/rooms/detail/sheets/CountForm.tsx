@@ -6,26 +6,25 @@ import { Keyboard } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { useServices } from '@/contexts/ServicesContext';
 import { amountResolver } from '@/hooks/formResolvers';
 
 interface Props {
-  roomId: string;
-  memberId: string;
+  /** Each returns true if the change was queued, which clears the field. */
+  onAdd(amount: number): boolean;
+  onSubtract(amount: number): boolean;
 }
 
 /** The creator records what a person without the app has counted, or corrects it. */
-export const CountForm = ({ roomId, memberId }: Props): ReactElement => {
+export const CountForm = ({ onAdd, onSubtract }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { roomSync } = useServices();
   const { control, handleSubmit, reset } = useForm({
     defaultValues: { amount: '' },
     resolver: amountResolver,
   });
 
-  const createSubmitHandler = (changeCount: typeof roomSync.countZikir): (() => Promise<void>) =>
+  const createSubmitHandler = (changeCount: Props['onAdd']): (() => Promise<void>) =>
     handleSubmit(({ amount }) => {
-      if (!changeCount(roomId, amount, memberId)) return;
+      if (!changeCount(amount)) return;
       Keyboard.dismiss();
       reset();
     });
@@ -42,12 +41,9 @@ export const CountForm = ({ roomId, memberId }: Props): ReactElement => {
         <Button
           variant="secondary"
           label={t('room.member.subtractCount')}
-          onPress={createSubmitHandler(roomSync.undoZikir)}
+          onPress={createSubmitHandler(onSubtract)}
         />
-        <Button
-          label={t('room.member.addCount')}
-          onPress={createSubmitHandler(roomSync.countZikir)}
-        />
+        <Button label={t('room.member.addCount')} onPress={createSubmitHandler(onAdd)} />
       </ButtonRow>
     </>
   );

@@ -38,7 +38,8 @@ export const TaskSheet = ({ view, isOpen, sheets, task, onComplete }: Props): Re
   const { getTaskName, getTaskStatus } = useRoomLabels(view);
   const { room } = view;
   const { index } = task;
-  const actions = listTaskActions(view, task);
+  // A finished room keeps its actions in view, disabled.
+  const actions = listTaskActions({ ...view, room: { ...room, status: 'open' } }, task);
 
   const handlers: Record<TaskAction | 'open', () => void> = {
     open: () => router.push(getTaskPath(room, index)),
@@ -55,7 +56,7 @@ export const TaskSheet = ({ view, isOpen, sheets, task, onComplete }: Props): Re
   };
 
   const runAction = (action: keyof typeof handlers): void => {
-    // While the sheet slides away, a second tap would hit the row that took the first one's position.
+    // While the sheet slides away, a second tap would hit another row.
     if (!isOpen) return;
     sheets.closeSheet();
     handlers[action]();
@@ -75,6 +76,7 @@ export const TaskSheet = ({ view, isOpen, sheets, task, onComplete }: Props): Re
               icon={ACTION_ICONS[action]}
               title={t(action === 'complete' ? 'common.markDone' : `room.task.${action}`)}
               trailing={null}
+              disabled={room.status !== 'open'}
               onPress={() => runAction(action)}
             />
           ))}
