@@ -17,7 +17,7 @@ export const PartRow = ({ part }: Props): ReactElement => {
     <Row
       isStrong
       title={t('quran.part', { part })}
-      subtitle={usePartSummary(part)}
+      subtitle={usePartSummary(part, '\n')}
       leading={<NumberStar number={part} />}
       onPress={() => router.push(getPartPath(part))}
     />

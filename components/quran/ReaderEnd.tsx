@@ -10,8 +10,9 @@ import { spacing } from '@/constants/theme';
 import { usePartSummary } from '@/hooks/quran/usePartSummary';
 import type { QuranTexts } from '@/hooks/quran/useQuranTexts';
 import { useLanguage } from '@/hooks/useLanguage';
+import { PART_COUNT, SURAH_COUNT } from '@/lib/content/packSchemas';
 import type { ReaderScope } from '@/lib/quran/scope';
-import { getSurah, PART_COUNT, SURAH_COUNT } from '@/lib/quran/verses';
+import { getSurah } from '@/lib/quran/verses';
 import { getPartPath, getSurahPath } from '@/lib/routes';
 import { useReaderPreferencesStore } from '@/stores/readerPreferencesStore';
 

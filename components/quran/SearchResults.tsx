@@ -11,14 +11,14 @@ import { RowsSkeleton } from '@/components/ui/RowsSkeleton';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { spacing } from '@/constants/theme';
 import { useQuranSearch } from '@/hooks/quran/useQuranSearch';
-import type { QuranIndexPack, VerseRangeText } from '@/lib/content/types';
+import type { QuranIndexPack, Translation } from '@/lib/content/types';
 
 /** One letter starts dozens of surah names, and these rows are not virtualised. */
 const MAX_REFERENCE_COUNT = 6;
 
 interface Props {
   index: QuranIndexPack;
-  translations: VerseRangeText[];
+  translations: Translation[];
   query: string;
 }
 

@@ -2,23 +2,24 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { TranslationDefectNote } from '@/components/quran/TranslationDefectNote';
 import { PressableScale } from '@/components/ui/PressableScale';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
-import type { QuranIndexPack, VerseRangeText } from '@/lib/content/types';
+import type { QuranIndexPack, Translation } from '@/lib/content/types';
 import { createSnippet } from '@/lib/quran/translationSearch';
 import { formatVerseName } from '@/lib/quran/verses';
 import { getSurahPath } from '@/lib/routes';
 
 interface Props {
   index: QuranIndexPack;
-  range: VerseRangeText;
+  range: Translation;
   terms: string[];
 }
 
 export const TranslationMatchRow = ({ index, range, terms }: Props): ReactElement => {
-  const { surah, from, to, text } = range;
+  const { surah, from, to, text, defect } = range;
   const firstVerseName = formatVerseName(index, { surah, verse: from }, useLanguage());
 
   return (
@@ -37,6 +38,7 @@ export const TranslationMatchRow = ({ index, range, terms }: Props): ReactElemen
           ),
         )}
       </Text>
+      {defect && <TranslationDefectNote defect={defect} />}
     </PressableScale>
   );
 };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SajdaLabel } from '@/components/quran/SajdaLabel';
+import { TranslationDefectNote } from '@/components/quran/TranslationDefectNote';
 import { VerseBookmarkButton } from '@/components/quran/VerseBookmarkButton';
 import { NumberStar } from '@/components/reader/NumberStar';
 import { ArabicText } from '@/components/ui/ArabicText';
@@ -54,6 +55,7 @@ export const VerseBlock = ({ index, item, isHighlighted, children }: Props): Rea
               </Overline>
             )}
             <Text style={bodyStyle}>{translation.text}</Text>
+            {translation.defect && <TranslationDefectNote defect={translation.defect} />}
           </>
         )}
         {children}
@@ -64,6 +66,13 @@ export const VerseBlock = ({ index, item, isHighlighted, children }: Props): Rea
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.lg },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginRight: -spacing.md },
+  // Above the Arabic text, whose padding would otherwise take taps from the bookmark button.
+  header: {
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginRight: -spacing.md,
+  },
   sajda: { flex: 1, alignItems: 'flex-start' },
 });

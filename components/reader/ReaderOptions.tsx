@@ -44,7 +44,7 @@ export const ReaderOptions = ({ book }: Props): ReactElement => {
         )}
         <RowGroup>
           <View style={styles.textSize}>
-            <Text>{t('quran.reader.textSize')}</Text>{' '}
+            <Text>{t('quran.reader.textSize')}</Text>
             <Stepper
               {...TEXT_SIZE_PERCENT}
               label={t('quran.reader.textSize')}

@@ -1,5 +1,5 @@
 import type { VersePosition } from '@/lib/content/types';
-import { formatVersePosition } from '@/lib/content/verseReference';
+import { formatVersePosition, formatVerseReference } from '@/lib/content/verseReference';
 import { readBuiltPack } from '@/test/fakes/packFiles';
 
 const verses = readBuiltPack('quran').items;
@@ -81,5 +81,17 @@ describe('verse range packs', () => {
 
     expect(items).toHaveLength(6236 - 843);
     expect(items.filter(({ from, to }) => to > from)).toHaveLength(570);
+  });
+
+  it.each([
+    ['shifted', '7:99 7:100 12:80 12:81 12:82-84 18:67 18:68 18:69-70 20:116-119'],
+    ['incomplete', '2:175 9:38 9:114 10:55 10:93 35:7 42:29'],
+    ['missing', '20:115 81:3-4'],
+  ])('marks as %s exactly the Diyanet texts of %s', (type, expectedReferences) => {
+    const items = readBuiltPack('translation-tr').items.filter(
+      ({ defect }) => defect?.type === type,
+    );
+
+    expect(items.map(formatVerseReference).join(' ')).toBe(expectedReferences);
   });
 });

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import type { QuranIndexPack, VerseRangeText } from '@/lib/content/types';
+import type { QuranIndexPack, Translation } from '@/lib/content/types';
 import { createReferenceSearch, type ReferenceMatch } from '@/lib/quran/referenceSearch';
 import {
   loadTranslationIndex,
@@ -12,14 +12,14 @@ import {
 interface QuranSearchResult {
   references: ReferenceMatch[];
   terms: string[];
-  matches: VerseRangeText[];
+  matches: Translation[];
   /** The query has terms, but the translation is not indexed yet. */
   isIndexing: boolean;
 }
 
 export const useQuranSearch = (
   index: QuranIndexPack,
-  translations: VerseRangeText[],
+  translations: Translation[],
   query: string,
 ): QuranSearchResult => {
   const searchReferences = useMemo(() => createReferenceSearch(index), [index]);

@@ -1,16 +1,18 @@
+import { CEVSEN_SECTION_COUNT } from '@/lib/content/packSchemas';
 import type { CevsenLine, CevsenPack } from '@/lib/content/types';
 import { parseOrdinal } from '@/lib/quran/parseOrdinal';
 
 export type SectionId = number | 'closing';
 
-const SECTION_COUNT = 100;
-
-export const SECTION_NUMBERS = Array.from({ length: SECTION_COUNT }, (_, index) => index + 1);
+export const SECTION_NUMBERS = Array.from(
+  { length: CEVSEN_SECTION_COUNT },
+  (_, index) => index + 1,
+);
 
 const READING_ORDER: SectionId[] = [...SECTION_NUMBERS, 'closing'];
 
 export const parseSectionId = (ref: string | null | undefined): SectionId | undefined =>
-  ref === 'closing' ? ref : parseOrdinal(ref ?? undefined, SECTION_COUNT);
+  ref === 'closing' ? ref : parseOrdinal(ref ?? undefined, CEVSEN_SECTION_COUNT);
 
 export const getAdjacentSection = (sectionId: SectionId, step: -1 | 1): SectionId | undefined =>
   READING_ORDER[READING_ORDER.indexOf(sectionId) + step];

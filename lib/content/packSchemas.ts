@@ -1,11 +1,11 @@
 import Joi from 'joi';
 
-import { DUA_CATEGORIES, type PackName } from '@/lib/content/types';
+import { DUA_CATEGORIES, type PackName, TRANSLATION_DEFECT_TYPES } from '@/lib/content/types';
 
 export const SURAH_COUNT = 114;
 export const VERSE_COUNT = 6236;
 export const PART_COUNT = 30;
-const CEVSEN_SECTION_COUNT = 100;
+export const CEVSEN_SECTION_COUNT = 100;
 
 /** Keys are required unless marked optional, and values are never coerced. */
 export const STRICT_VALIDATION: Joi.ValidationOptions = { presence: 'required', convert: false };
@@ -50,7 +50,10 @@ interface PackSchema {
   tables?: Joi.SchemaMap;
 }
 
-const rangeTextPackSchema: PackSchema = { item: rangeSchema.keys({ text: Joi.string() }) };
+const rangeTextSchema = rangeSchema.keys({ text: Joi.string() });
+const translationSchema = rangeTextSchema.keys({
+  defect: rangeSchema.keys({ type: Joi.valid(...TRANSLATION_DEFECT_TYPES) }).optional(),
+});
 
 export const PACK_SCHEMAS: Record<PackName, PackSchema> = {
   quran: {
@@ -80,9 +83,9 @@ export const PACK_SCHEMAS: Record<PackName, PackSchema> = {
       sajdas: createListSchema(positionSchema),
     },
   },
-  'translation-tr': rangeTextPackSchema,
-  'translation-en': rangeTextPackSchema,
-  'commentary-tr': rangeTextPackSchema,
+  'translation-tr': { item: translationSchema },
+  'translation-en': { item: translationSchema },
+  'commentary-tr': { item: rangeTextSchema },
   cevsen: {
     item: Joi.object({
       number: positiveIntegerSchema,

@@ -93,6 +93,17 @@ export interface VerseRangeText extends VerseRange {
   text: string;
 }
 
+export const TRANSLATION_DEFECT_TYPES = ['shifted', 'incomplete', 'missing'] as const;
+
+/** A fault of the source text, which may not be altered. */
+export interface TranslationDefect extends VerseRange {
+  type: (typeof TRANSLATION_DEFECT_TYPES)[number];
+}
+
+export interface Translation extends VerseRangeText {
+  defect?: TranslationDefect;
+}
+
 export interface CevsenLine {
   arabic: string;
   transliteration: string;
@@ -193,8 +204,8 @@ export interface CitiesPack extends Pack<'cities', City> {
 export interface Packs {
   quran: Pack<'quran', Verse>;
   'quran-index': QuranIndexPack;
-  'translation-tr': Pack<'translation-tr', VerseRangeText>;
-  'translation-en': Pack<'translation-en', VerseRangeText>;
+  'translation-tr': Pack<'translation-tr', Translation>;
+  'translation-en': Pack<'translation-en', Translation>;
   'commentary-tr': Pack<'commentary-tr', VerseRangeText>;
   cevsen: CevsenPack;
   duas: Pack<'duas', Dua>;

@@ -18,3 +18,6 @@ export function formatVerseReference({ surah, from, to }: VerseRange): string {
 export function formatVersePosition({ surah, verse }: VersePosition): string {
   return `${surah}:${verse}`;
 }
+
+export const hasCommonVerse = (left: VerseRange, right: VerseRange): boolean =>
+  left.surah === right.surah && left.from <= right.to && left.to >= right.from;

@@ -1,11 +1,11 @@
-import type { Verse, VerseRangeText } from '@/lib/content/types';
+import type { Translation, Verse, VerseRangeText } from '@/lib/content/types';
 import { formatVersePosition } from '@/lib/content/verseReference';
 
 export interface VerseItem {
   type: 'verse';
   verse: Verse;
   /** Set on the last verse that the translation covers, so a merged one is shown once. */
-  translation?: VerseRangeText;
+  translation?: Translation;
   /** Set on the first listed verse of the passage. */
   commentary?: VerseRangeText;
   /** False where a marker or heading already divides it from the verse before. */
@@ -34,7 +34,10 @@ const createHeadings = (verse: Verse, previousVerse: Verse | undefined): ReaderI
 };
 
 /** Binary search in `ranges`, which are ordered and cover each verse once. */
-const findRangeText = (ranges: VerseRangeText[], verse: Verse): VerseRangeText | undefined => {
+const findRangeText = <Item extends VerseRangeText>(
+  ranges: Item[],
+  verse: Verse,
+): Item | undefined => {
   let low = 0;
   let high = ranges.length - 1;
   while (low < high) {
@@ -48,7 +51,7 @@ const findRangeText = (ranges: VerseRangeText[], verse: Verse): VerseRangeText |
 
 export const createVerseItems = (
   verses: Verse[],
-  translations: VerseRangeText[],
+  translations: Translation[],
   commentaries: VerseRangeText[],
 ): ReaderItem[] =>
   verses.flatMap((verse, index) => {

@@ -1,8 +1,8 @@
-import type { VerseRangeText } from '@/lib/content/types';
+import type { Translation } from '@/lib/content/types';
 import { foldForSearch } from '@/lib/text/foldForSearch';
 
 /** Each folded text starts with a space, so `includes(' term')` matches the start of any word. */
-export type TranslationIndex = { range: VerseRangeText; foldedText: string }[];
+export type TranslationIndex = { range: Translation; foldedText: string }[];
 
 export interface SnippetWord {
   text: string;
@@ -15,11 +15,11 @@ const MIN_QUERY_LENGTH = 2;
 const WORDS_BEFORE_MATCH = 5;
 const SNIPPET_WORD_COUNT = 32;
 
-const indexCache = new WeakMap<VerseRangeText[], Promise<TranslationIndex>>();
+const indexCache = new WeakMap<Translation[], Promise<TranslationIndex>>();
 
 const foldWords = (text: string): string => ` ${foldForSearch(text)}`;
 
-const buildIndex = async (ranges: VerseRangeText[]): Promise<TranslationIndex> => {
+const buildIndex = async (ranges: Translation[]): Promise<TranslationIndex> => {
   const index: TranslationIndex = [];
   for (let start = 0; start < ranges.length; start += BATCH_SIZE) {
     await new Promise((resolve) => setTimeout(resolve, 0));
@@ -30,7 +30,7 @@ const buildIndex = async (ranges: VerseRangeText[]): Promise<TranslationIndex> =
 };
 
 /** Builds the index of `ranges` on the first call, and shares it afterwards. */
-export const loadTranslationIndex = (ranges: VerseRangeText[]): Promise<TranslationIndex> => {
+export const loadTranslationIndex = (ranges: Translation[]): Promise<TranslationIndex> => {
   const index = indexCache.get(ranges) ?? buildIndex(ranges);
   indexCache.set(ranges, index);
   return index;
@@ -44,11 +44,11 @@ export const parseSearchTerms = (query: string): string[] => {
 };
 
 /** The ranges in which every term starts a word. Those with the whole phrase come first. */
-export const searchTranslation = (index: TranslationIndex, terms: string[]): VerseRangeText[] => {
+export const searchTranslation = (index: TranslationIndex, terms: string[]): Translation[] => {
   if (terms.length === 0) return [];
   const phrase = terms.join('');
-  const phraseMatches: VerseRangeText[] = [];
-  const otherMatches: VerseRangeText[] = [];
+  const phraseMatches: Translation[] = [];
+  const otherMatches: Translation[] = [];
   for (const { range, foldedText } of index) {
     if (!terms.every((term) => foldedText.includes(term))) continue;
     (foldedText.includes(phrase) ? phraseMatches : otherMatches).push(range);

@@ -1,9 +1,7 @@
+import { SURAH_COUNT } from '@/lib/content/packSchemas';
 import type { QuranIndexPack, Surah, VersePosition } from '@/lib/content/types';
 import type { Language } from '@/lib/i18n/language';
 import { parseOrdinal } from '@/lib/quran/parseOrdinal';
-
-export const SURAH_COUNT = 114;
-export const PART_COUNT = 30;
 
 export const comparePositions = (left: VersePosition, right: VersePosition): number =>
   left.surah - right.surah || left.verse - right.verse;

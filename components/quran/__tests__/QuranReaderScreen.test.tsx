@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { QuranReaderScreen } from '@/components/quran/QuranReaderScreen';
+import { i18n } from '@/lib/i18n/i18n';
 import { useReaderPreferencesStore } from '@/stores/readerPreferencesStore';
 import { savePosition, saveTaskPosition, useReadingStore } from '@/stores/readingStore';
 import { HATIM } from '@/test/fakeServer/arrangeRoom';
@@ -105,6 +106,30 @@ describe('a surah', () => {
     savePosition('quran', '36:83');
     await renderSurah(36);
     expect(useReadingStore.getState().quran.ref).toBe('36:1');
+  });
+});
+
+describe('a defect of the Turkish translation', () => {
+  const NOTE = 'Kaynak metinde 3. âyetin meali yoktur; buradaki meal sonraki âyete aittir.';
+
+  const renderTekvir = async () => {
+    await i18n.changeLanguage('tr');
+    renderWithServices(<QuranReaderScreen scope={{ type: 'surah', number: 81 }} />, { content });
+    await screen.findByTestId('verse-81:4');
+  };
+
+  afterEach(() => act(() => i18n.changeLanguage('en')));
+
+  test('is noted under that translation and no other', async () => {
+    await renderTekvir();
+    expect(within(screen.getByTestId('verse-81:4')).getByText(NOTE)).toBeOnTheScreen();
+    expect(screen.getAllByText(/^Kaynak metinde/)).toHaveLength(1);
+  });
+
+  test('is not noted while the translation is switched off', async () => {
+    useReaderPreferencesStore.setState({ showsTranslation: false });
+    await renderTekvir();
+    expect(screen.queryByText(NOTE)).toBeNull();
   });
 });
 

@@ -13,7 +13,7 @@ beforeEach(() => jest.clearAllMocks());
 describe('the lists', () => {
   test('a part shows its first and last verse and opens', async () => {
     renderWithServices(<QuranListsScreen initialList="parts" />);
-    fireEvent.press(await screen.findByText('Al-Fatihah 1 – Al-Baqarah 141 · pages 0–20'));
+    fireEvent.press(await screen.findByText('Al-Fatihah 1 – Al-Baqarah 141\npages 0–20'));
     expect(router.push).toHaveBeenCalledWith('/quran/part/1');
   });
 

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { QuranReaderScreen } from '@/components/quran/QuranReaderScreen';
 import { TextNotFoundScreen } from '@/components/reader/TextNotFoundScreen';
+import { PART_COUNT } from '@/lib/content/packSchemas';
 import { parseOrdinal } from '@/lib/quran/parseOrdinal';
-import { PART_COUNT } from '@/lib/quran/verses';
 
 const PartRoute = (): ReactElement => {
   const { part, roomId } = useLocalSearchParams<{ part: string; roomId?: string }>();

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { QuranReaderScreen } from '@/components/quran/QuranReaderScreen';
 import { TextNotFoundScreen } from '@/components/reader/TextNotFoundScreen';
+import { SURAH_COUNT } from '@/lib/content/packSchemas';
 import { parseOrdinal } from '@/lib/quran/parseOrdinal';
-import { SURAH_COUNT } from '@/lib/quran/verses';
 
 const SurahRoute = (): ReactElement => {
   const { surah, verse } = useLocalSearchParams<{ surah: string; verse?: string }>();
