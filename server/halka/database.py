@@ -44,7 +44,7 @@ def init_database(app: Flask, settings: Settings) -> None:
 
 @contextmanager
 def begin_transaction(
-    isolation_level: Literal["REPEATABLE READ"] | None = None,
+    isolation_level: Literal["AUTOCOMMIT", "REPEATABLE READ"] | None = None,
 ) -> Iterator[Connection]:
     """Commit on exit, or roll back on an exception."""
     database: Database = current_app.extensions["database"]

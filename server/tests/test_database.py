@@ -2,10 +2,10 @@ import pytest
 from sqlalchemy import event, inspect
 from sqlalchemy.exc import IntegrityError
 
-from halka.database import db
+from halka.database import begin_transaction, db
 from halka.tables import metadata
 from tests.support.api import generate_id
-from tests.support.processes import create_migrated_database, run_flask_command
+from tests.support.processes import build_app, create_migrated_database, run_flask_command
 
 DESCRIBE_SCHEMA = """
     SELECT conname, pg_get_constraintdef(oid) FROM pg_constraint
@@ -114,11 +114,25 @@ def test_statement_counts_do_not_depend_on_size(app, creator, size):
     counts["list"] = count_statements(app, creator.token, "GET", "/rooms")
 
     assert counts == {
-        "join hatim": 8,
-        "join zikir": 10,
-        "snapshot": 4,
-        "unchanged": 2,
+        "join hatim": 7,
+        "join zikir": 9,
+        "snapshot": 3,
+        "unchanged": 1,
         "claim": 3,
         "delta": 3,
         "list": 1,
     }
+
+
+@pytest.mark.parametrize("isolation_level", ["AUTOCOMMIT", "REPEATABLE READ"])
+def test_isolation_level_of_a_read_does_not_outlive_it(database_url, isolation_level):
+    query = "SELECT current_setting('transaction_isolation'), txid_current()"
+    with build_app(database_url, DATABASE_POOL_SIZE="1").app_context():
+        with begin_transaction(isolation_level) as connection:
+            connection.exec_driver_sql(query)
+
+        with begin_transaction() as connection:
+            first, second = (connection.exec_driver_sql(query).one() for _ in range(2))
+
+    assert first == second
+    assert first[0] == "read committed"

@@ -19,7 +19,7 @@ from halka.logs import logger
 from halka.realtime import channels
 from halka.realtime.channels import socketio
 from halka.realtime.message_queue import RedisMessageQueue
-from halka.rooms.queries import IS_ACTIVE, get_active_caller, get_room
+from halka.rooms.queries import IS_ACTIVE, IS_CALLER, get_room_and_active_caller
 from halka.schemas.requests import RoomReferenceSchema
 from halka.serialization import SocketJson
 from halka.tables import member
@@ -28,6 +28,7 @@ MAX_MESSAGE_BYTES = 4096
 REVALIDATION_INTERVAL_SECONDS = 30
 PARTICIPANT_HASH_KEY = "halka.participant_hash"
 
+LOCK_CALLER = select(member.c.id).where(IS_CALLER).with_for_update(read=True)
 SELECT_INACTIVE_MEMBERS = select(member.c.room_id, member.c.id).where(
     member.c.room_id == any_(bindparam("rooms", type_=ARRAY(Uuid))), ~IS_ACTIVE
 )
@@ -46,13 +47,13 @@ def authenticate_socket(auth: object = None) -> None:
 
 
 def subscribe_to_room(room_id: UUID) -> None:
+    participant_hash = request.environ[PARTICIPANT_HASH_KEY]
+    socket_id: str = request.sid  # type: ignore[attr-defined]
     with begin_transaction() as connection:
-        get_room(connection, room_id)
         # The lock delays a concurrent removal until the socket is subscribed and can be found.
-        caller = get_active_caller(
-            connection, room_id, request.environ[PARTICIPANT_HASH_KEY], lock=True
-        )
-        channels.subscribe_socket(request.sid, room_id, caller.member_id)  # type: ignore[attr-defined]
+        connection.execute(LOCK_CALLER, {"room": room_id, "participant": participant_hash})
+        _, caller = get_room_and_active_caller(connection, room_id, participant_hash)
+        channels.subscribe_socket(socket_id, room_id, caller.member_id)
 
 
 @socketio.on("room:subscribe")

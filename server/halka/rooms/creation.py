@@ -14,7 +14,7 @@ from halka.realtime.events import RoomEvent, publish_changes
 from halka.records import Room, RoomChanges, RoomState, RoomStatus, RoomType, TaskState
 from halka.rooms import rules
 from halka.rooms.members import activate_member
-from halka.rooms.queries import IS_ACTIVE, ROOM_COLUMNS, ROOM_ID, get_active_caller
+from halka.rooms.queries import IS_ACTIVE, ROOM_COLUMNS, ROOM_ID, get_room_and_active_caller
 from halka.rooms.snapshots import read_snapshot
 from halka.rooms.writes import LockedRoom, lock_room, require_creator
 from halka.rooms.zikir import rebalance_shares
@@ -136,7 +136,7 @@ def restart_room(
     """Create the next room and return its snapshot. A retry returns the recorded next room."""
     with begin_transaction() as connection:
         locked = LockedRoom(connection, lock_room(connection, room_id))
-        caller = get_active_caller(connection, room_id, participant_hash)
+        _, caller = get_room_and_active_caller(connection, room_id, participant_hash)
         require_creator(locked.room, caller.member_id)
         if locked.room.status == RoomStatus.OPEN:
             raise ApiError(ErrorCode.ROOM_OPEN)

@@ -9,7 +9,7 @@ from sqlalchemy import Connection, delete, func, select
 from halka.database import begin_transaction
 from halka.realtime.events import RoomEvent, publish_changes, publish_deletion
 from halka.records import Room, RoomChanges, RoomStatus
-from halka.rooms.queries import get_active_caller
+from halka.rooms.queries import get_room_and_active_caller
 from halka.rooms.writes import (
     INCREMENT_REVISION,
     Write,
@@ -49,7 +49,7 @@ def delete_rooms(connection: Connection, room_ids: Sequence[UUID]) -> list[Room]
 def delete_room(room_id: UUID, participant_hash: bytes) -> None:
     with begin_transaction() as connection:
         locked_room = lock_room(connection, room_id)
-        caller = get_active_caller(connection, room_id, participant_hash)
+        _, caller = get_room_and_active_caller(connection, room_id, participant_hash)
         require_creator(locked_room, caller.member_id)
         predecessors = delete_rooms(connection, [room_id])
     publish_deletion(room_id)

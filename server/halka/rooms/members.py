@@ -16,8 +16,8 @@ from halka.rooms.queries import (
     MEMBER_ID,
     NEW_REVISION,
     ROOM_ID,
-    find_caller,
     find_member,
+    find_room_and_caller,
 )
 from halka.rooms.snapshots import read_snapshot
 from halka.rooms.tasks import free_member_tasks
@@ -111,7 +111,7 @@ def join_room(code: str, participant_hash: bytes, nickname: str) -> RoomState:
         if row is None:
             raise ApiError(ErrorCode.ROOM_NOT_FOUND)
         locked = LockedRoom(connection, Room(*row))
-        caller = find_caller(connection, locked.room.id, participant_hash)
+        _, caller = find_room_and_caller(connection, locked.room.id, participant_hash)
         if caller is not None and caller.state == MemberState.ACTIVE:
             connection.rollback()
         else:

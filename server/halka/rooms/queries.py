@@ -42,9 +42,11 @@ IS_MEMBER_SHARE = (zikir_share.c.room_id == member.c.room_id) & (
 )
 JOIN_ORDER = (member.c.joined_at, member.c.id)
 
-SELECT_ROOM = select(*ROOM_COLUMNS).where(room.c.id == ROOM_ID)
-SELECT_CALLER = select(member.c.id, member.c.state, member.c.last_sequence).where(IS_CALLER)
-SELECT_CALLER_FOR_SHARE = SELECT_CALLER.with_for_update(read=True)
+SELECT_ROOM_AND_CALLER = (
+    select(*ROOM_COLUMNS, member.c.id, member.c.state, member.c.last_sequence)
+    .outerjoin(member, IS_CALLER)
+    .where(room.c.id == ROOM_ID)
+)
 SELECT_MEMBER = select(*MEMBER_COLUMNS).where(member.c.room_id == ROOM_ID, member.c.id == MEMBER_ID)
 
 
@@ -55,33 +57,27 @@ class Caller:
     last_sequence: int
 
 
-def get_room(connection: Connection, room_id: UUID) -> Room:
-    row = connection.execute(SELECT_ROOM, {"room": room_id}).first()
+def find_room_and_caller(
+    connection: Connection, room_id: UUID, participant_hash: bytes
+) -> tuple[Room, Caller | None]:
+    """Return the room and the participant's membership, if any. A removed member is refused."""
+    parameters = {"room": room_id, "participant": participant_hash}
+    row = connection.execute(SELECT_ROOM_AND_CALLER, parameters).first()
     if row is None:
         raise ApiError(ErrorCode.ROOM_NOT_FOUND)
-    return Room(*row)
-
-
-def find_caller(
-    connection: Connection, room_id: UUID, participant_hash: bytes, lock: bool = False
-) -> Caller | None:
-    """Return the participant's membership, if any. A removed member is refused everywhere."""
-    statement = SELECT_CALLER_FOR_SHARE if lock else SELECT_CALLER
-    row = connection.execute(statement, {"room": room_id, "participant": participant_hash}).first()
-    if row is None:
-        return None
-    if row.state == MemberState.REMOVED:
+    *room_values, member_id, state, last_sequence = row
+    if state == MemberState.REMOVED:
         raise ApiError(ErrorCode.MEMBER_REMOVED)
-    return Caller(*row)
+    return Room(*room_values), Caller(member_id, state, last_sequence) if member_id else None
 
 
-def get_active_caller(
-    connection: Connection, room_id: UUID, participant_hash: bytes, lock: bool = False
-) -> Caller:
-    caller = find_caller(connection, room_id, participant_hash, lock)
+def get_room_and_active_caller(
+    connection: Connection, room_id: UUID, participant_hash: bytes
+) -> tuple[Room, Caller]:
+    current_room, caller = find_room_and_caller(connection, room_id, participant_hash)
     if caller is None or caller.state != MemberState.ACTIVE:
         raise ApiError(ErrorCode.NOT_MEMBER)
-    return caller
+    return current_room, caller
 
 
 def find_member(connection: Connection, room_id: UUID, member_id: UUID) -> Member | None:

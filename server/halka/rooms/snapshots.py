@@ -16,8 +16,7 @@ from halka.rooms.queries import (
     ROOM_ID,
     SHARE_COLUMNS,
     TASK_COLUMNS,
-    get_active_caller,
-    get_room,
+    get_room_and_active_caller,
 )
 from halka.tables import member, room, task, zikir_share
 
@@ -47,25 +46,29 @@ SELECT_CALLER_ROOMS = (
 
 
 def read_snapshot(room_id: UUID, participant_hash: bytes, since_revision: int = 0) -> RoomState:
-    """Return the room, and its records that changed after `since_revision`."""
-    # The revision, the sequence and the records must all be of one instant.
-    with begin_transaction("REPEATABLE READ") as connection:
-        current_room = get_room(connection, room_id)
-        caller = get_active_caller(connection, room_id, participant_hash)
+    """Return the room, and its records that changed after `since_revision`.
+
+    A full snapshot replaces the client's state, so it is read at one instant. A refetch, the most
+    frequent call, saves the transaction's two round trips: like an event, it is merged by record
+    revision, so a record newer than the room is harmless.
+    """
+    with begin_transaction("AUTOCOMMIT" if since_revision else "REPEATABLE READ") as connection:
+        current_room, caller = get_room_and_active_caller(connection, room_id, participant_hash)
         state = RoomState(current_room, [], [], [], caller.member_id, caller.last_sequence)
         if current_room.revision <= since_revision:
             return state
         parameters = {"room": room_id, "since_revision": since_revision}
-        state.members = [Member(*row) for row in connection.execute(SELECT_MEMBERS, parameters)]
         if current_room.type == RoomType.ZIKIR:
             rows = connection.execute(SELECT_SHARES, parameters)
             state.shares = [ZikirShare(*row) for row in rows]
         else:
             state.tasks = [Task(*row) for row in connection.execute(SELECT_TASKS, parameters)]
+        # Read last, so that no task or share names a member who joined after this statement.
+        state.members = [Member(*row) for row in connection.execute(SELECT_MEMBERS, parameters)]
         return state
 
 
 def list_rooms(participant_hash: bytes) -> list[Room]:
-    with begin_transaction() as connection:
+    with begin_transaction("AUTOCOMMIT") as connection:
         rows = connection.execute(SELECT_CALLER_ROOMS, {"participant": participant_hash})
         return [Room(*row) for row in rows]

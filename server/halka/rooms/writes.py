@@ -19,7 +19,7 @@ from halka.rooms.queries import (
     ROOM_COLUMNS,
     ROOM_ID,
     SEQUENCE,
-    get_active_caller,
+    get_room_and_active_caller,
 )
 from halka.rooms.snapshots import read_snapshot
 from halka.semaphore import FairSemaphore
@@ -103,7 +103,7 @@ def require_creator(current_room: Room, member_id: UUID) -> None:
 
 
 def begin_write(connection: Connection, request: WriteRequest) -> Write | None:
-    """Lock the room and store the sequence. Return None for a duplicate or an inactive caller."""
+    """Lock the room and store the sequence. Return None for a duplicate sequence."""
     locked_room = lock_room(connection, request.room_id)
     caller_id = connection.scalar(
         ADVANCE_SEQUENCE,
@@ -114,6 +114,8 @@ def begin_write(connection: Connection, request: WriteRequest) -> Write | None:
         },
     )
     if caller_id is None:
+        # Raises if the cause is the membership and not the sequence.
+        get_room_and_active_caller(connection, request.room_id, request.participant_hash)
         return None
     require_open(locked_room)
     return Write(connection, locked_room, caller_id, request.sequence)
@@ -141,7 +143,6 @@ def sequenced_write(
             with get_room_semaphore(request.room_id), begin_transaction() as connection:
                 write = begin_write(connection, request)
                 if write is None:
-                    get_active_caller(connection, request.room_id, request.participant_hash)
                     connection.rollback()
                 else:
                     changes = apply_changes(write, *args, **kwargs)
