@@ -48,9 +48,26 @@ describe('readDuas', () => {
 
     expect(readDuas(directory, quran)[0]).toMatchObject({
       category: 'quran',
-      meaning: { en: 'Say, "He is Allah, [who is] One' },
+      meaning: { en: 'Say, "He is Allah, [who is] One."' },
       verses: { surah: 112, from: 1, to: 1 },
     });
+  });
+
+  it('ends a translation of several verses with one full stop', () => {
+    writeSource('duas/quran.yaml', [createDua({ verses: '94:5-6' })]);
+
+    expect(readDuas(directory, quran)[0].meaning.en).toBe(
+      'For indeed, with hardship [will be] ease\nIndeed, with hardship [will be] ease.',
+    );
+  });
+
+  it.each([
+    ['112:1', null],
+    ['112:2-4', ['\u06DD٢', '\u06DD٣', '\u06DD٤']],
+  ])('gives %s the verse-end marks %j', (verses, expectedMarks) => {
+    writeSource('duas/quran.yaml', [createDua({ verses })]);
+
+    expect(readDuas(directory, quran)[0].arabic.match(/\u06DD\p{Nd}+/gu)).toEqual(expectedMarks);
   });
 
   it.each([

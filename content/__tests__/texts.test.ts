@@ -59,7 +59,7 @@ describe('the duas', () => {
     expect(duas.find(({ id }) => id === 'hatim-duasi')).toMatchObject({ category: 'hatim' });
   });
 
-  it("quote the Qur'an pack verbatim after the first letter and its marks", () => {
+  it("quote the Qur'an pack verbatim, the first letter and the verse-end marks aside", () => {
     const verses = readBuiltPack('quran').items;
     const citingDuas = duas.filter((dua) => dua.verses);
 
@@ -69,7 +69,7 @@ describe('the duas', () => {
         ({ surah, verse }) => surah === range.surah && verse >= range.from && verse <= range.to,
       );
       expect(passage.map(({ text }) => text).join(' ')).toContain(
-        arabic.replace(/^\p{Lo}\p{M}*/u, ''),
+        arabic.replace(/^\p{Lo}\p{M}*|\u00A0\u06DD\p{Nd}+/gu, ''),
       );
     }
   });

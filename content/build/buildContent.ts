@@ -19,35 +19,33 @@ export interface BuiltPack {
   isRecorded: boolean;
 }
 
-function serializePack(
+const serializePack = (
   name: PackName,
   version: number,
   content: object,
-): { text: string; entry: ManifestEntry } {
+): { text: string; entry: ManifestEntry } => {
   const text = JSON.stringify({ name, version, ...content });
   const sha256 = createHash('sha256').update(text).digest('hex');
   return { text, entry: { name, version, sha256, sizeBytes: Buffer.byteLength(text) } };
-}
+};
 
 /** A running server or bundler never sees a half-written file. */
-function writeFileAtomically(filePath: string, text: string): void {
+const writeFileAtomically = (filePath: string, text: string): void => {
   const temporaryPath = `${filePath}.${process.pid}.tmp`;
   writeFileSync(temporaryPath, text);
   renameSync(temporaryPath, filePath);
-}
+};
 
-function formatJson(value: unknown): string {
-  return `${JSON.stringify(value, null, 2)}\n`;
-}
+const formatJson = (value: unknown): string => `${JSON.stringify(value, null, 2)}\n`;
 
 /**
  * Writes the packs and the manifest to `contentDirectory`/packs. Each pack in `packsToRecord` whose
  * bytes differ from versions.json gets the next version, or version 1 if it has no record.
  */
-export function buildContent(
+export const buildContent = (
   contentDirectory: string,
   packsToRecord: readonly PackName[] = [],
-): BuiltPack[] {
+): BuiltPack[] => {
   const versionsPath = path.join(contentDirectory, 'versions.json');
   const revisions: Partial<Record<PackName, PackRevision>> = existsSync(versionsPath)
     ? JSON.parse(readFileSync(versionsPath, 'utf8'))
@@ -78,4 +76,4 @@ export function buildContent(
   writeFileAtomically(path.join(outputDirectory, 'manifest.json'), formatJson(manifest));
   if (packsToRecord.length > 0) writeFileAtomically(versionsPath, formatJson(revisions));
   return packs.map(({ entry, isRecorded }) => ({ entry, isRecorded }));
-}
+};

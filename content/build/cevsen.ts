@@ -30,11 +30,13 @@ const sectionSchema = Joi.object({
   refrain: Joi.valid(...REFRAIN_KEYS),
 });
 
-function convertLine({ arabic, transliteration, tr, en }: LineSource): CevsenLine {
-  return { arabic, transliteration, meaning: { tr, en } };
-}
+const convertLine = ({ arabic, transliteration, tr, en }: LineSource): CevsenLine => ({
+  arabic,
+  transliteration,
+  meaning: { tr, en },
+});
 
-export function readCevsen(contentDirectory: string): Pick<CevsenPack, 'items' | 'closing'> {
+export const readCevsen = (contentDirectory: string): Pick<CevsenPack, 'items' | 'closing'> => {
   const directory = path.join(contentDirectory, 'cevsen');
   const refrains = readYamlFile<Record<RefrainKey, LineSource>>(
     path.join(directory, 'refrains.yaml'),
@@ -54,4 +56,4 @@ export function readCevsen(contentDirectory: string): Pick<CevsenPack, 'items' |
     };
   });
   return { items, closing: closing.lines.map(convertLine) };
-}
+};

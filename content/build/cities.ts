@@ -31,7 +31,7 @@ const extraNamesSchema = Joi.object().pattern(
   }),
 );
 
-function readExtraNames(filePath: string, geoNames: GeoName[]): Map<number, ExtraNames> {
+const readExtraNames = (filePath: string, geoNames: GeoName[]): Map<number, ExtraNames> => {
   const namesByKey = readYamlFile<Record<string, ExtraNames>>(filePath, extraNamesSchema);
   return new Map(
     Object.entries(namesByKey).map(([key, names]) => {
@@ -41,18 +41,18 @@ function readExtraNames(filePath: string, geoNames: GeoName[]): Map<number, Extr
       return [place.id, names];
     }),
   );
-}
+};
 
-function isMajorCityAbroad({ name, country, featureCode, population }: GeoName): boolean {
+const isMajorCityAbroad = ({ name, country, featureCode, population }: GeoName): boolean => {
   if (country === 'TR' || EXCLUDED_FEATURE_CODES.has(featureCode)) return false;
   if (NUMBERED_BOROUGH_PATTERN.test(name)) return false;
   const minimum = DIASPORA_COUNTRIES.has(country)
     ? MINIMUM_DIASPORA_POPULATION
     : MINIMUM_POPULATION;
   return featureCode === CAPITAL_CODE || population >= minimum;
-}
+};
 
-function createCity(place: GeoName, labels: CityLabels, extraNames: ExtraNames = {}): City {
+const createCity = (place: GeoName, labels: CityLabels, extraNames: ExtraNames = {}): City => {
   const { id, country, lat, lon, tz, population } = place;
   const aliases = [...(labels.aliases ?? []), ...(extraNames.aliases ?? [])];
   return {
@@ -66,21 +66,21 @@ function createCity(place: GeoName, labels: CityLabels, extraNames: ExtraNames =
     tz,
     population,
   };
-}
+};
 
 /** Of cities that the picker would label identically, keeps the first, which is the largest. */
-function removeDuplicateLabels(cities: City[]): City[] {
+const removeDuplicateLabels = (cities: City[]): City[] => {
   const citiesByLabel = new Map<string, City>();
   for (const city of cities) {
     const label = [city.name, city.region, city.country].join('/');
     if (!citiesByLabel.has(label)) citiesByLabel.set(label, city);
   }
   return [...citiesByLabel.values()];
-}
+};
 
-export function readCities(
+export const readCities = (
   contentDirectory: string,
-): Pick<CitiesPack, 'items' | 'countries' | 'timeZones'> {
+): Pick<CitiesPack, 'items' | 'countries' | 'timeZones'> => {
   const directory = path.join(contentDirectory, 'cities');
   const geoNames = readGeoNames();
   const turkishLabels = labelTurkishCities(geoNames);
@@ -104,4 +104,4 @@ export function readCities(
     ),
     timeZones: Object.fromEntries(zoneNames.map((name) => [name, buildTimeZoneOffsets(name)])),
   };
-}
+};

@@ -7,7 +7,7 @@ export const CONTENT_DIRECTORY_OPTION = {
 } as const;
 
 /** Prints the packs that `build` wrote, or its error without a stack trace and with exit code 1. */
-export function runBuildCommand(build: () => BuiltPack[]): void {
+export const runBuildCommand = (build: () => BuiltPack[]): void => {
   try {
     for (const { entry, isRecorded } of build()) {
       const sizeKilobytes = Math.round(entry.sizeBytes / 1000);
@@ -18,4 +18,4 @@ export function runBuildCommand(build: () => BuiltPack[]): void {
     console.error((error as Error).message);
     process.exitCode = 1;
   }
-}
+};

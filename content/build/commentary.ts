@@ -13,7 +13,7 @@ const noteSchema = Joi.object({
   text: Joi.string(),
 });
 
-export function readCommentary(contentDirectory: string, surahs: Surah[]): VerseRangeText[] {
+export const readCommentary = (contentDirectory: string, surahs: Surah[]): VerseRangeText[] => {
   return listYamlFiles(path.join(contentDirectory, 'commentary')).flatMap((filePath) => {
     const surah = parseFileNumber(filePath);
     return mapYamlList(filePath, noteSchema, ({ from, to, text }: VerseRangeText) => {
@@ -21,4 +21,4 @@ export function readCommentary(contentDirectory: string, surahs: Surah[]): Verse
       return { surah, from, to, text: text.trim() };
     });
   });
-}
+};

@@ -37,7 +37,7 @@ const duaSchema = Joi.object({
   .with('arabic', 'meaning')
   .with('words', ['verses', 'meaning']);
 
-function convertDua(source: DuaSource, category: DuaCategory, quran: QuranTexts): Dua {
+const convertDua = (source: DuaSource, category: DuaCategory, quran: QuranTexts): Dua => {
   if (!('verses' in source)) return { ...source, category };
   const { verses, words, meaning, ...fields } = source;
   const { arabic, translation, range } = resolvePassage(quran, verses);
@@ -48,9 +48,9 @@ function convertDua(source: DuaSource, category: DuaCategory, quran: QuranTexts)
     meaning: meaning ?? translation,
     verses: range,
   };
-}
+};
 
-export function readDuas(contentDirectory: string, quran: QuranTexts): Dua[] {
+export const readDuas = (contentDirectory: string, quran: QuranTexts): Dua[] => {
   const schema = duaSchema.keys({ id: createUniqueIdSchema() });
   return listYamlFiles(path.join(contentDirectory, 'duas'))
     .flatMap((filePath) => {
@@ -60,4 +60,4 @@ export function readDuas(contentDirectory: string, quran: QuranTexts): Dua[] {
       return mapYamlList(filePath, schema, (dua: DuaSource) => convertDua(dua, category, quran));
     })
     .sort((a, b) => DUA_CATEGORIES.indexOf(a.category) - DUA_CATEGORIES.indexOf(b.category));
-}
+};

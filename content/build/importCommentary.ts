@@ -18,9 +18,9 @@ const PREPARATION = {
   en: 'Reproduced without change from a published tafsir.',
 };
 
-function writeYamlFile(filePath: string, value: unknown): void {
+const writeYamlFile = (filePath: string, value: unknown): void => {
   writeFileSync(filePath, stringify(value, { lineWidth: 0, singleQuote: true }));
-}
+};
 
 runBuildCommand(() => {
   const { values, positionals } = parseArgs({

@@ -9,9 +9,8 @@ import type { Dua, Reflection, ReflectionAct } from '@/lib/content/types';
 
 type ReflectionSource = Reflection | (Pick<Reflection, 'id' | 'kind' | 'act'> & { verses: string });
 
-function restrictToKinds(schema: Joi.Schema, ...kinds: Reflection['kind'][]): Joi.Schema {
-  return schema.when('kind', { is: Joi.valid(...kinds), otherwise: Joi.forbidden() });
-}
+const restrictToKinds = (schema: Joi.Schema, ...kinds: Reflection['kind'][]): Joi.Schema =>
+  schema.when('kind', { is: Joi.valid(...kinds), otherwise: Joi.forbidden() });
 
 const reflectionSchema = Joi.object({
   kind: Joi.valid('verse', 'hadith', 'parable'),
@@ -23,22 +22,22 @@ const reflectionSchema = Joi.object({
   source: restrictToKinds(localizedSchema, 'hadith', 'parable'),
 });
 
-function assertActResolves(act: ReflectionAct, quran: QuranTexts, duas: Dua[]): void {
+const assertActResolves = (act: ReflectionAct, quran: QuranTexts, duas: Dua[]): void => {
   if (act.type === 'read') resolvePassage(quran, act.ref);
   else if (!duas.some(({ id }) => id === act.ref)) {
     throw new Error(`act.ref "${act.ref}" is not the id of a dua`);
   }
-}
+};
 
-function convertReflection(source: ReflectionSource, quran: QuranTexts): Reflection {
+const convertReflection = (source: ReflectionSource, quran: QuranTexts): Reflection => {
   if (!('verses' in source)) return source;
   const { verses, ...fields } = source;
   const { arabic, translation, citation } = resolvePassage(quran, verses);
   return { ...fields, arabic, text: translation, source: citation };
-}
+};
 
 /** Spreads each kind evenly over the result, never one kind twice in a row while another is left. */
-export function interleaveKinds<Item extends { kind: string }>(items: Item[]): Item[] {
+export const interleaveKinds = <Item extends { kind: string }>(items: Item[]): Item[] => {
   const kinds = [...new Set(items.map(({ kind }) => kind))];
   const queues = kinds.map((kind) => {
     const remaining = items.filter((item) => item.kind === kind);
@@ -59,13 +58,13 @@ export function interleaveKinds<Item extends { kind: string }>(items: Item[]): I
     result.push(...(queue?.remaining.splice(0, 1) ?? []));
   }
   return result;
-}
+};
 
-export function readReflections(
+export const readReflections = (
   contentDirectory: string,
   quran: QuranTexts,
   duas: Dua[],
-): Reflection[] {
+): Reflection[] => {
   const schema = reflectionSchema.keys({ id: createUniqueIdSchema() });
   return interleaveKinds(
     listYamlFiles(path.join(contentDirectory, 'reflections')).flatMap((filePath) =>
@@ -75,4 +74,4 @@ export function readReflections(
       }),
     ),
   );
-}
+};

@@ -19,15 +19,15 @@ const recordSchema = Joi.object({
   text: Joi.string().pattern(/\S/).messages({ 'string.pattern.base': '"text" is blank' }),
 }).unknown();
 
-function readRecords(filePath: string): unknown[] {
+const readRecords = (filePath: string): unknown[] => {
   const fileBytes = readFileSync(filePath);
   const bytes = filePath.endsWith('.gz') ? gunzipSync(fileBytes) : fileBytes;
   // A lenient decoder would turn the Turkish letters of a Windows-1254 file into U+FFFD.
   const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   return validateValue(JSON.parse(text), Joi.array().label('the top-level value'));
-}
+};
 
-function indexRecords(records: unknown[], surahs: Surah[]): Map<string, string> {
+const indexRecords = (records: unknown[], surahs: Surah[]): Map<string, string> => {
   const textsByVerse = new Map<string, string>();
   records.forEach((record, index) =>
     runWithErrorLocation(`record ${index + 1}`, () => {
@@ -39,10 +39,10 @@ function indexRecords(records: unknown[], surahs: Surah[]): Map<string, string> 
     }),
   );
   return textsByVerse;
-}
+};
 
 /** Reads `[{surah, verse, text}]`, in any order, as ranges. Throws unless each verse occurs once. */
-export function readTafsir(filePath: string, surahs: Surah[]): VerseRangeText[] {
+export const readTafsir = (filePath: string, surahs: Surah[]): VerseRangeText[] => {
   return runWithErrorLocation(filePath, () => {
     const textsByVerse = indexRecords(readRecords(filePath), surahs);
     const verseTexts = surahs.flatMap(({ number, verseCount }) =>
@@ -63,4 +63,4 @@ export function readTafsir(filePath: string, surahs: Surah[]): VerseRangeText[] 
     }
     return ranges;
   });
-}
+};

@@ -5,7 +5,7 @@ import type { TimeZoneOffsets } from '@/lib/content/types';
 const RANGE_START = Date.UTC(2020, 0, 1);
 const RANGE_END = Date.UTC(2061, 0, 1);
 
-export function buildTimeZoneOffsets(zoneName: string): TimeZoneOffsets {
+export const buildTimeZoneOffsets = (zoneName: string): TimeZoneOffsets => {
   const zone = moment.tz.zone(zoneName);
   if (!zone) throw new Error(`moment-timezone has no zone named ${zoneName}`);
   // moment-timezone counts minutes west of UTC.
@@ -16,4 +16,4 @@ export function buildTimeZoneOffsets(zoneName: string): TimeZoneOffsets {
       .filter((instant) => instant > RANGE_START && instant < RANGE_END)
       .map((instant) => [instant, getOffsetMinutes(instant)]),
   };
-}
+};

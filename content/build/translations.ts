@@ -6,7 +6,7 @@ export interface VerseText extends VersePosition {
 }
 
 /** Turns each run of consecutive verses that repeat one text into a single range. */
-export function mergeRepeatedTexts(verseTexts: VerseText[]): VerseRangeText[] {
+export const mergeRepeatedTexts = (verseTexts: VerseText[]): VerseRangeText[] => {
   const ranges: VerseRangeText[] = [];
   for (const { surah, verse, text } of verseTexts) {
     const previousRange = ranges.at(-1);
@@ -14,9 +14,9 @@ export function mergeRepeatedTexts(verseTexts: VerseText[]): VerseRangeText[] {
     else ranges.push({ surah, from: verse, to: verse, text });
   }
   return ranges;
-}
+};
 
-export function readTranslation(language: keyof Localized): VerseRangeText[] {
+export const readTranslation = (language: keyof Localized): VerseRangeText[] => {
   const surahs: { id: number; verses: { id: number; translation: string }[] }[] = JSON.parse(
     readPackageFile(`quran-json/dist/quran_${language}.json`),
   );
@@ -29,4 +29,4 @@ export function readTranslation(language: keyof Localized): VerseRangeText[] {
       })),
     ),
   );
-}
+};

@@ -9,12 +9,11 @@ export type CityLabels = Pick<City, 'name' | 'aliases' | 'region' | 'isProvinceC
 const PROVINCE_CENTRE_CODES = ['PPLA', 'PPLC'];
 const DISTRICT_CENTRE_CODE = 'PPLA2';
 
-function isSameName(first: string, second: string): boolean {
-  return foldForSearch(first) === foldForSearch(second);
-}
+const isSameName = (first: string, second: string): boolean =>
+  foldForSearch(first) === foldForSearch(second);
 
 /** A district's centre outranks a village of the same name, and may be under a former name. */
-function findDistrict(places: GeoName[], district: string): GeoName | undefined {
+const findDistrict = (places: GeoName[], district: string): GeoName | undefined => {
   const centres = places.filter(({ featureCode }) => featureCode === DISTRICT_CENTRE_CODE);
   return (
     centres.find(({ name }) => isSameName(name, district)) ??
@@ -23,10 +22,10 @@ function findDistrict(places: GeoName[], district: string): GeoName | undefined 
       alternateNames.split(',').some((name) => isSameName(name, district)),
     )
   );
-}
+};
 
 /** The provinces and districts that GeoNames locates, with official names, by GeoNames id. */
-export function labelTurkishCities(geoNames: GeoName[]): Map<number, CityLabels> {
+export const labelTurkishCities = (geoNames: GeoName[]): Map<number, CityLabels> => {
   const turkishPlaces = geoNames.filter(({ country }) => country === 'TR');
   const labels = new Map<number, CityLabels>();
   for (const province of getCities()) {
@@ -46,4 +45,4 @@ export function labelTurkishCities(geoNames: GeoName[]): Map<number, CityLabels>
     });
   }
   return labels;
-}
+};
