@@ -16,7 +16,7 @@ interface Props {
 
 export const PrayerHero = ({ cityName, next, onChangeCity }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { scheme } = useTheme();
+  const { skyAccentColor } = useTheme();
   return (
     <View style={styles.hero}>
       <Chip
@@ -27,8 +27,7 @@ export const PrayerHero = ({ cityName, next, onChangeCity }: Props): ReactElemen
         onPress={onChangeCity}
       />
       <Countdown target={next.instant} />
-      {/* Gold is below 4.5:1 on the light skies. */}
-      <Text variant="bodyStrong" color={scheme === 'dark' ? 'accentText' : 'text'} align="center">
+      <Text variant="bodyStrong" color={skyAccentColor} align="center">
         {t('prayer.until', { name: t(`prayer.names.${next.name}`) })}
       </Text>
     </View>

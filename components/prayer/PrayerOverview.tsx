@@ -34,8 +34,9 @@ export const PrayerOverview = ({ status, onChangeCity, onChangeMethod }: Props):
   return (
     <>
       <PrayerHero cityName={cityName} next={status.next} onChangeCity={onChangeCity} />
+      {enabledCount > 0 && isPermissionMissing && <PermissionBanner />}
       <DayTimetable status={status} controls={controls} />
-      {enabledCount > 0 && (isPermissionMissing ? <PermissionBanner /> : <ExactAlarmNotice />)}
+      {enabledCount > 0 && !isPermissionMissing && <ExactAlarmNotice />}
       <View style={styles.tiles}>
         <ShortcutTile
           icon="compass-outline"

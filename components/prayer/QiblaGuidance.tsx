@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
 import type { QiblaCompass } from '@/hooks/prayer/useQiblaCompass';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface Props {
   bearingText: string;
@@ -12,9 +13,13 @@ interface Props {
 
 export const QiblaGuidance = ({ bearingText, compass }: Props): ReactElement => {
   const { t } = useTranslation();
-  const degrees = Math.abs(compass.rotation);
+  const { state, rotation } = compass;
+  const degrees = Math.abs(rotation);
+  // The degrees that remain change too often to be spoken.
+  const isAnnounced = state === 'aligned' || state === 'tilted' || state === 'uncalibrated';
+  useAnnouncement(isAnnounced ? t(`prayer.qibla.${state}`) : undefined);
 
-  switch (compass.state) {
+  switch (state) {
     case 'starting':
       return <Chip icon="compass-outline" label={t('prayer.qibla.starting')} />;
     case 'tilted':
@@ -22,7 +27,7 @@ export const QiblaGuidance = ({ bearingText, compass }: Props): ReactElement => 
     case 'aligned':
       return <Chip isSelected icon="checkmark-circle" label={t('prayer.qibla.aligned')} />;
     case 'turning':
-      return compass.rotation > 0 ? (
+      return rotation > 0 ? (
         <Chip icon="arrow-redo-outline" label={t('prayer.qibla.turnRight', { degrees })} />
       ) : (
         <Chip icon="arrow-undo-outline" label={t('prayer.qibla.turnLeft', { degrees })} />

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 
 import { QiblaFinder } from '@/components/prayer/QiblaFinder';
 import { createFlatSample } from '@/dev/standIns/compassSample';
@@ -45,6 +46,14 @@ describe('QiblaFinder', () => {
       holdSample(compass, createFlatSample(ALIGNED_HEADING + offset));
     }
     expect(haptics.playSuccess).toHaveBeenCalledTimes(2);
+  });
+
+  it('tells a screen reader when the needle arrives', async () => {
+    const { compass } = await renderQibla();
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+    holdSample(compass, createFlatSample(ALIGNED_HEADING + 30));
+    holdSample(compass, createFlatSample(ALIGNED_HEADING));
+    expect(announce.mock.calls).toEqual([['You are facing the qibla']]);
   });
 
   it('asks for a figure eight in a disturbed field', async () => {

@@ -50,6 +50,7 @@ export const scenes = {
       stores: { prayerSettings: createPrayerSettings({ method: 'standard' }) },
     });
     await device.getButton(device.t('prayer.nextDay')).click();
+    await device.getButton(device.t('prayer.backToToday')).waitFor();
     return device;
   },
   'permission-denied': async (openDevice) => {
@@ -57,6 +58,10 @@ export const scenes = {
       localStorage: { previewNotificationPermission: 'denied' },
     });
     await device.getButton(device.t('prayer.reminders.openSettings')).waitFor();
+    return device;
+  },
+  shortcuts: async (openDevice) => {
+    const device = await openAdhan(openDevice);
     await device.getText(device.t('prayer.method.title')).scrollIntoViewIfNeeded();
     return device;
   },
@@ -84,6 +89,7 @@ export const scenes = {
     openSheet(openDevice, ({ t }) => t('prayer.religiousDays.names.baraat')),
   qibla: createQiblaScene('24', 'turnRight'),
   'qibla-aligned': createQiblaScene('aligned', 'aligned'),
+  'qibla-tilted': createQiblaScene('tilted', 'tilted'),
   'qibla-uncalibrated': createQiblaScene('uncalibrated', 'uncalibrated'),
   'qibla-no-magnetometer': createQiblaScene('absent', 'noMagnetometer'),
 };

@@ -12,7 +12,7 @@ import { usePrayerStatus } from '@/hooks/prayer/usePrayerStatus';
 import type { PrayerCity } from '@/lib/cities/prayerCity';
 import { setPrayerCity } from '@/stores/prayerSettingsStore';
 
-export default function AdhanScreen(): ReactElement {
+const AdhanRoute = (): ReactElement => {
   const { t } = useTranslation();
   const status = usePrayerStatus();
   const [openSheet, setOpenSheet] = useState<'city' | 'method' | null>(null);
@@ -52,4 +52,6 @@ export default function AdhanScreen(): ReactElement {
       <MethodSheet isOpen={openSheet === 'method'} onClose={closeSheet} />
     </Screen>
   );
-}
+};
+
+export default AdhanRoute;

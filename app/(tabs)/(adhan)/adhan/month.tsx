@@ -4,7 +4,9 @@ import type { ReactElement } from 'react';
 import { MonthTimetable } from '@/components/prayer/MonthTimetable';
 import { usePrayerStatus } from '@/hooks/prayer/usePrayerStatus';
 
-export default function MonthScreen(): ReactElement {
+const MonthRoute = (): ReactElement => {
   const status = usePrayerStatus();
   return status ? <MonthTimetable status={status} /> : <Redirect href="/adhan" />;
-}
+};
+
+export default MonthRoute;

@@ -9,7 +9,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { getCityName } from '@/lib/cities/prayerCity';
 import { usePrayerSettingsStore } from '@/stores/prayerSettingsStore';
 
-export default function QiblaScreen(): ReactElement {
+const QiblaRoute = (): ReactElement => {
   const { t } = useTranslation();
   const language = useLanguage();
   const city = usePrayerSettingsStore((settings) => settings.city);
@@ -22,4 +22,6 @@ export default function QiblaScreen(): ReactElement {
       </ScreenScrollView>
     </Screen>
   );
-}
+};
+
+export default QiblaRoute;
