@@ -15,6 +15,9 @@ import { isShortPhrase, needsMedicalNote } from '@/lib/duas/duas';
 
 const SHORT_WINDOW_HEIGHT = 700;
 
+/** A phrase has no panel that shows it scrolls, so its meaning must not grow out of view. */
+const MAX_PHRASE_FONT_SCALE = 1.4;
+
 interface Props {
   /** A dua of the catalogue, or the text that a room's creator typed. */
   text: Dua | string;
@@ -59,7 +62,12 @@ export const CounterText = ({ text, onPress }: Props): ReactElement => {
             <Text variant={isLarge ? 'title' : isPhrase ? 'heading' : 'body'} align="center">
               {text.transliteration}
             </Text>
-            <Text variant="subhead" color="textSecondary" align="center">
+            <Text
+              variant="subhead"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={isPhrase ? MAX_PHRASE_FONT_SCALE : undefined}
+            >
               {text.meaning[language]}
             </Text>
             {!isPhrase && pack && <SourceNote source={pack.source} />}

@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/navigation/Screen';
 import { ScreenScrollView } from '@/components/navigation/ScreenScrollView';
 import { EarlierDayRow } from '@/components/reflect/EarlierDayRow';
+import { ReflectionSkeleton } from '@/components/reflect/ReflectionSkeleton';
 import { ReflectionView } from '@/components/reflect/ReflectionView';
 import { ContentError } from '@/components/ui/ContentError';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
-import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
-import { radii } from '@/constants/theme';
 import { useEarlierDays } from '@/hooks/reflect/useEarlierDays';
 import { useTodayReflection } from '@/hooks/reflect/useTodayReflection';
 import { useFormatters } from '@/hooks/useLanguage';
@@ -36,12 +35,7 @@ export const ReflectScreen = (): ReactElement => {
       <ScreenScrollView>
         {day && <ReflectionView day={day} />}
         {hasError && <ContentError onRetry={retry} />}
-        {!day && !hasError && (
-          <Skeleton>
-            <SkeletonBlock height={280} borderRadius={radii.card} />
-            <SkeletonBlock height={140} borderRadius={radii.card} />
-          </Skeleton>
-        )}
+        {!day && !hasError && <ReflectionSkeleton />}
         {earlierDays.length > 0 && (
           <Section
             title={t('reflect.earlier.title')}

@@ -1,5 +1,6 @@
 import { getCounterPath } from '@/lib/routes';
 import { createZikirRoom, getCountButton, tapCounter } from '@/test/e2e/support/counter';
+import { createLoadErrorScene, createLoadingScene } from '@/test/e2e/support/packScenes';
 import { joinRoom } from '@/test/e2e/support/rooms';
 
 const openCounter = async (openDevice, params = {}, options = {}) => {
@@ -25,8 +26,16 @@ export const scenes = {
     await tapCounter(device, 21);
     return device;
   },
+  'target-reached': async (openDevice) => {
+    const device = await openCounter(openDevice, { duaId: 'ihlas', target: 3 });
+    await tapCounter(device, 3);
+    await device.getText(device.t('counter.roundsDone', { count: 1 })).waitFor();
+    return device;
+  },
   'longest-text': (openDevice) => openCounter(openDevice, { duaId: 'amenerresulu' }),
   'well-being': (openDevice) => openCounter(openDevice, { duaId: 'agri-icin' }),
+  loading: createLoadingScene('duas', { path: '/(tabs)/(read)/counter' }),
+  'load-error': createLoadErrorScene('duas', { path: '/(tabs)/(read)/counter' }),
   options: openSheet('counter.options.title'),
   'dua-picker': openSheet('counter.options.title', 'counter.options.dua'),
   'add-amount': openSheet('counter.add.title'),
@@ -51,6 +60,18 @@ export const scenes = {
     const creator = await createZikirRoom(100);
     await creator.write('zikir-deltas', { delta: 100 });
     return openRoomCounter(openDevice, creator);
+  },
+  'room-completed-offline': async (openDevice) => {
+    const device = await openRoomCounter(openDevice, await createZikirRoom(4));
+    await device.setOffline(true);
+    const failedWrite = device.page.waitForEvent('requestfailed', (request) =>
+      request.url().endsWith('/zikir-deltas'),
+    );
+    await tapCounter(device, 3);
+    await failedWrite;
+    await tapCounter(device, 1);
+    await device.getText(device.t('counter.room.completed')).waitFor();
+    return device;
   },
   'room-missing': async (openDevice) => {
     const device = await openDevice({ path: '/(tabs)/(rooms)/counter?roomId=unknown' });
