@@ -12,7 +12,7 @@ import { renderWithServices } from '@/test/support/renderWithServices';
 
 jest.mock('expo-router', () => jest.requireActual('@/test/fakes/expoRouter'));
 
-const VERSE_TEXT = 'And We have not sent you, [O Muhammad], except as a mercy to the worlds';
+const VERSE_TEXT = 'And We have not sent you, [O Muhammad], except as a mercy to the worlds.';
 const OLD_ITEM = {
   id: 'removed',
   kind: 'hadith',
