@@ -62,10 +62,14 @@ export const useJoinRoomForm = (initialCode: string): JoinRoomFormState => {
       requestReminderPermission(room);
     } catch (error) {
       const errorCode = getRoomErrorCode(error);
-      form.setError(FIELD_BY_ERROR_CODE[errorCode] ?? 'root', {
-        type: 'server',
-        message: describeRoomError(errorCode),
-      });
+      form.setError(
+        FIELD_BY_ERROR_CODE[errorCode] ?? 'root',
+        {
+          type: 'server',
+          message: describeRoomError(errorCode),
+        },
+        { shouldFocus: true },
+      );
     }
   });
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RoomRing } from '@/components/rooms/RoomRing';
 import { SHARE_RING_SIZE, ShareRow } from '@/components/rooms/shares/ShareRow';
 import { useTaskTitle } from '@/hooks/rooms/useTaskTitle';
-import { getIndexesInState } from '@/lib/roomStatus/roomTasks';
+import { getIndexesInState, type TaskType } from '@/lib/roomStatus/roomTasks';
 import { getTaskPath } from '@/lib/routes';
 import type { RoomView } from '@/lib/sync/roomView';
 import { getTaskKey, useReadingStore } from '@/stores/readingStore';
@@ -12,7 +12,7 @@ import { getTaskKey, useReadingStore } from '@/stores/readingStore';
 interface Props {
   /** A room in which the user has at least one assigned task. */
   view: RoomView;
-  type: 'hatim' | 'cevsen';
+  type: TaskType;
 }
 
 /** Stands for all of the user's tasks in one room, and opens the one that is being read. */

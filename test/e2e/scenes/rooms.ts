@@ -5,6 +5,7 @@ import { createRoom, joinRoom } from '@/test/e2e/support/rooms';
 import { blockKeychain } from '@/test/e2e/support/roomScreen';
 
 const LONGEST_TITLE = 'Rahmetli Abdurrahman dedemizin ruhu için Ramazan-ı Şerif hatmi'.slice(0, 60);
+const TIME = '2027-01-08T16:42:00+03:00';
 
 const openDemoDevice = async (openDevice, path) => {
   const creatorParticipantId = randomUUID();
@@ -17,6 +18,7 @@ const openDemoDevice = async (openDevice, path) => {
   const taskRefs = { [`${hatim.id}/7`]: '6:10' };
   const device = await openDevice({
     path,
+    time: TIME,
     stores: { reading: { quran: position, cevsen: position, taskRefs } },
     localStorage: { 'secure:halka.participantId': creatorParticipantId },
   });
@@ -29,7 +31,7 @@ const openLongestRoom = async (openDevice, path) => {
   const creator = await createRoom({ title: LONGEST_TITLE, type: 'cevsen', duaDate: '2099-09-30' });
   const indexes = Array.from({ length: 40 }, (_, index) => index * 2 + 1);
   await creator.write('tasks/claim-batch', { indexes });
-  const device = await openDevice({ ...creator.deviceOptions, path });
+  const device = await openDevice({ ...creator.deviceOptions, path, time: TIME });
   await device.page.getByText(LONGEST_TITLE).waitFor();
   return device;
 };
@@ -68,12 +70,16 @@ export const scenes = {
     return device;
   },
 
-  'open-shares': (openDevice) => openDemoDevice(openDevice, '/'),
+  'open-shares': async (openDevice) => {
+    const device = await openDemoDevice(openDevice, '/');
+    await device.getText(/128.*140$/).waitFor();
+    return device;
+  },
 
   'open-shares-longest': (openDevice) => openLongestRoom(openDevice, '/'),
 
   'open-shares-none': async (openDevice) => {
-    const device = await openDevice((await createRoom()).deviceOptions);
+    const device = await openDevice({ ...(await createRoom()).deviceOptions, time: TIME });
     await device.getText(device.t('rooms.shares.noShares')).waitFor();
     return device;
   },

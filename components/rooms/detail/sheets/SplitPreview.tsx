@@ -38,8 +38,8 @@ export const SplitPreview = ({ view, onConfirm }: Props): ReactElement => {
         />
       )}
       <RowGroup>
-        {members.map((member, position) => {
-          const indexes = runs[position]?.indexes ?? [];
+        {members.map((member, memberIndex) => {
+          const indexes = runs[memberIndex]?.indexes ?? [];
           return (
             indexes.length > 0 && (
               <Row key={member.id} title={getMemberName(member)} value={formatTaskList(indexes)} />

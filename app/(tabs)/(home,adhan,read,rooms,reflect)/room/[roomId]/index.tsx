@@ -6,10 +6,12 @@ import { RoomPlaceholder } from '@/components/rooms/detail/RoomPlaceholder';
 import { useRoomView } from '@/hooks/sync/useRoomView';
 import { useWatchRoom } from '@/hooks/sync/useWatchRoom';
 
-export default function RoomScreen(): ReactElement {
+const RoomScreen = (): ReactElement => {
   const { roomId } = useLocalSearchParams<{ roomId: string }>();
   const view = useRoomView(roomId);
   useWatchRoom(roomId);
 
   return view ? <RoomDetail key={roomId} view={view} /> : <RoomPlaceholder />;
-}
+};
+
+export default RoomScreen;
