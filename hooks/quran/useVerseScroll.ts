@@ -10,6 +10,8 @@ import type { ReaderItem } from '@/lib/quran/readerItems';
 const READING_OFFSET = 72;
 const END_TOLERANCE = 8;
 const MAX_SCROLL_COUNT = 5;
+/** The events of a programmatic scroll arrive within this time, and must not change the verse. */
+const SCROLL_EVENT_DELAY_MS = 250;
 /** A verse's position in flowing text is an estimate. This keeps its first line on screen. */
 const FRACTION_MARGIN = 0.04;
 
@@ -28,8 +30,8 @@ export const useVerseScroll = (
   const initialIndex = findItemIndex(items, initialVerse);
   const [isPositioned, setIsPositioned] = useState(initialIndex === 0);
 
-  /** Resolves to whether the list moved, in which case newly measured items may have shifted. */
-  const scrollToInitialVerse = async (): Promise<boolean> => {
+  /** Resolves to whether to scroll again: the list moved, so newly measured items may have shifted. */
+  const scrollToInitialVerse = async (isFirstScroll: boolean): Promise<boolean> => {
     const list = listRef.current;
     const item = items[initialIndex];
     if (!list || !item) return false;
@@ -38,7 +40,14 @@ export const useVerseScroll = (
     const fraction = getVerseFraction(item, initialVerse) - FRACTION_MARGIN;
     const viewOffset = Math.max(0, height * fraction - READING_OFFSET);
     await list.scrollToIndex({ index: initialIndex, viewOffset, animated: false });
-    return Math.abs(list.getAbsoluteLastScrollOffset() - startOffset) > 1;
+
+    // `scrollToIndex` never scrolls into the footer, which leaves the last verses under the tab bar.
+    const offset = (list.getLayout(initialIndex)?.y ?? 0) + viewOffset;
+    if (offset > list.getChildContainerDimensions().height - list.getWindowSize().height) {
+      list.scrollToOffset({ offset, animated: false, skipFirstItemOffset: false });
+      return false;
+    }
+    return isFirstScroll || Math.abs(list.getAbsoluteLastScrollOffset() - startOffset) > 1;
   };
 
   // `initialScrollIndex` misses when items differ this much in height. The first scroll works from
@@ -46,11 +55,10 @@ export const useVerseScroll = (
   const positionList = async (): Promise<void> => {
     let shouldScroll = initialIndex > 0;
     for (let scrollCount = 0; shouldScroll && scrollCount < MAX_SCROLL_COUNT; scrollCount++) {
-      const hasMoved = await scrollToInitialVerse();
-      shouldScroll = hasMoved || scrollCount === 0;
+      shouldScroll = await scrollToInitialVerse(scrollCount === 0);
       setIsPositioned(true);
     }
-    isTrackingRef.current = true;
+    setTimeout(() => (isTrackingRef.current = true), SCROLL_EVENT_DELAY_MS);
   };
 
   const findVerseAtOffset = (list: FlashListRef<ReaderItem>, offset: number): Verse | undefined => {

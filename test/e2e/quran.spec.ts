@@ -38,6 +38,18 @@ test('a jump to 2:282 lands on it, with few verses rendered', async ({ openDevic
   expect(await device.page.getByTestId(/^verse-/).count()).toBeLessThan(20);
 });
 
+test('a jump near the end of a surah shows the whole verse and keeps it as the position', async ({
+  openDevice,
+}) => {
+  const device = await openDevice({ path: '/quran/surah/96?verse=18' });
+  await getVerse(device, '96:18').waitFor();
+
+  await expect(device.getButton('Next: Al-Qadr')).toBeInViewport();
+  await device.page.waitForTimeout(LAYOUT_DURATION_MS);
+  await expect(getVerse(device, '96:18')).toBeInViewport({ ratio: 1 });
+  expect(await readSavedRef(device)).toBe('96:18');
+});
+
 test('reopening the app returns to the same verse', async ({ openDevice }) => {
   const device = await openDevice({ path: '/quran/surah/2?verse=100' });
   await expectVerseAtTop(device, '2:100');
@@ -76,6 +88,7 @@ test('the Arabic-only view opens at a verse far down its page', async ({ openDev
 
 for (const [surah, verse] of [
   [2, 282],
+  [2, 285],
   [3, 195],
   [26, 200],
 ]) {
