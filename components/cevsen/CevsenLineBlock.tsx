@@ -28,7 +28,7 @@ export const CevsenLineBlock = ({ line }: Props): ReactElement => {
         variant="subheadStrong"
         color="accentText"
         align="center"
-        style={subheadStyle}
+        style={[subheadStyle, styles.transliteration]}
       >
         {line.transliteration}
       </Text>
@@ -42,5 +42,7 @@ export const CevsenLineBlock = ({ line }: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  line: { gap: 2, paddingTop: spacing.md, paddingBottom: spacing.lg },
+  line: { gap: 2, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  // Clears the vowel marks that hang below the Arabic line.
+  transliteration: { marginTop: spacing.sm },
 });

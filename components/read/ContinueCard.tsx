@@ -37,6 +37,9 @@ export const ContinueCard = ({ index }: Props): ReactElement => {
   const page = getPageOfVerse(index, position);
   const action = t(savedPosition ? 'quran.hub.continue' : 'quran.hub.start');
   const name = savedPosition ? formatVerseName(index, position, language) : surah.name[language];
+  const detail = savedPosition
+    ? t('quran.location', { part: getPartOfVerse(index, position), page })
+    : t(`quran.surahSummary.${surah.revelationPlace}`, { verseCount: surah.verseCount });
 
   return (
     <ThemeProvider scheme="dark">
@@ -57,7 +60,7 @@ export const ContinueCard = ({ index }: Props): ReactElement => {
         <ProgressBar label={t('quran.progress')} fraction={page / (index.pages.length - 1)} />
         <View style={styles.line}>
           <Text variant="subhead" color="textSecondary" style={styles.texts}>
-            {t('quran.location', { part: getPartOfVerse(index, position), page })}
+            {detail}
           </Text>
           <Icon name="arrow-forward" size={20} color="accentText" />
         </View>

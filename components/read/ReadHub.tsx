@@ -15,6 +15,7 @@ import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { radii } from '@/constants/theme';
 import { useLastSection } from '@/hooks/cevsen/useLastSection';
 import { usePack } from '@/hooks/content/usePack';
+import { useQuranTexts } from '@/hooks/quran/useQuranTexts';
 import { getCounterPath } from '@/lib/routes';
 
 const CONTINUE_CARD_HEIGHT = 146;
@@ -23,6 +24,8 @@ export const ReadHub = (): ReactElement => {
   const { t } = useTranslation();
   const { status, pack: index, retry } = usePack('quran-index');
   const lastSection = useLastSection();
+  // Loads the reader's packs while the user chooses what to read.
+  useQuranTexts();
 
   return (
     <ScreenScrollView>

@@ -1,4 +1,5 @@
 import { createRoom } from '@/test/e2e/support/rooms';
+import { readBuiltPack } from '@/test/fakes/packFiles';
 
 const READING = {
   quran: { ref: null, bookmarks: [] },
@@ -25,6 +26,21 @@ export const scenes = {
   section: async (openDevice) => {
     const device = await openDevice({ path: '/(tabs)/(read)/cevsen/2' });
     await device.getText("Yâ seyyide's-sâdât").waitFor();
+    return device;
+  },
+  refrain: async (openDevice) => {
+    const readerPreferences = {
+      textSizePercent: 150,
+      showsTranslation: true,
+      quranLayout: 'verses',
+    };
+    const device = await openDevice({
+      path: '/(tabs)/(read)/cevsen/2',
+      stores: { readerPreferences },
+    });
+    await device
+      .getText(readBuiltPack('cevsen').items[1].refrain.transliteration)
+      .scrollIntoViewIfNeeded();
     return device;
   },
   closing: async (openDevice) => {

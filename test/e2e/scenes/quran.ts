@@ -32,7 +32,9 @@ export const scenes = {
     part: 14,
     page: 276,
   }),
-  'hub-first-use': createTextScene({ path: '/read' }, 'quran.location', { part: 1, page: 0 }),
+  'hub-first-use': createTextScene({ path: '/read' }, 'quran.surahSummary.mecca', {
+    verseCount: 7,
+  }),
   surahs: createTextScene({ path: '/read/quran' }, 'quran.surahSummary.mecca', { verseCount: 7 }),
   parts: createTextScene({ path: '/read/quran?list=parts' }, 'quran.part', { part: 1 }),
   bookmarks: createTextScene(
@@ -52,6 +54,7 @@ export const scenes = {
     await device.getButton(device.t('quran.commentary.title', { verses })).click();
     return device;
   },
+  'translation-defect': createVerseScene(12, 81),
   pages: createVerseScene(32, 15, { readerPreferences: PAGE_LAYOUT }),
   'largest-text': createVerseScene(2, 282, {
     readerPreferences: { textSizePercent: 200, showsTranslation: true, quranLayout: 'verses' },
@@ -73,10 +76,28 @@ export const scenes = {
     await device.getButton(device.t('common.markDone')).click({ trial: true });
     return device;
   },
+  'share-not-assigned': async (openDevice) => {
+    const member = await createRoom();
+    const device = await openDevice({
+      ...member.deviceOptions,
+      path: `/(tabs)/(rooms)/quran/part/30?roomId=${member.roomId}`,
+    });
+    await device.getText(device.t('quran.task.notAssigned')).waitFor();
+    return device;
+  },
   search: createTextScene({ path: '/(tabs)/(read)/quran/search' }, 'quran.search.hintTitle'),
   'search-results': createSearchScene('isra', /^(Bakara|Al-Baqarah) 40$/),
   'search-no-results': createSearchScene('qqqq', /^(Nothing found|Sonuç bulunamadı)$/),
   'not-found': createTextScene({ path: '/(tabs)/(read)/quran/surah/115' }, 'common.notFound.title'),
+  loading: async (openDevice) => {
+    const device = await openDevice({
+      path: '/(tabs)/(read)/quran/surah/1',
+      // A route that is never answered keeps the pack loading.
+      prepare: (context) => context.route(/commentary-tr.*\.pack/, () => undefined),
+    });
+    await device.page.getByRole('progressbar', { name: device.t('common.loading') }).waitFor();
+    return device;
+  },
   'load-error': createTextScene(
     {
       path: '/(tabs)/(read)/quran/surah/1',
