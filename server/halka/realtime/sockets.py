@@ -25,6 +25,9 @@ from halka.serialization import SocketJson
 from halka.tables import member
 
 MAX_MESSAGE_BYTES = 4096
+# Twice the default, which halves an idle socket's cost, and still under the usual 60 s idle timeout
+# of proxies. The app's 30 s refetch covers a connection that died in between.
+PING_INTERVAL_SECONDS = 50
 REVALIDATION_INTERVAL_SECONDS = 30
 PARTICIPANT_HASH_KEY = "halka.participant_hash"
 
@@ -116,6 +119,7 @@ def init_sockets(app: Flask, settings: Settings) -> None:
         transports=["websocket"],
         cors_allowed_origins=partial(is_origin_allowed, settings),
         max_http_buffer_size=MAX_MESSAGE_BYTES,
+        ping_interval=PING_INTERVAL_SECONDS,
         json=SocketJson,
         manage_session=False,
         logger=logger,
