@@ -11,6 +11,8 @@ const createNodeProject = (displayName, testMatch) => ({
   testPathIgnorePatterns: ['/node_modules/', '/lib/device/expo/'],
   setupFiles: ['<rootDir>/test/support/mockAsyncStorage.ts'],
   testEnvironment: 'node',
+  // A global look-up in Jest's sandbox is slow, and the astronomy tests make millions.
+  sandboxInjectedGlobals: ['Math'],
 });
 
 module.exports = {

@@ -9,11 +9,8 @@ import { OTHER_ZIKIR_KEY } from '@/lib/history/history';
 import { getCounterPath } from '@/lib/routes';
 import type { RoomView } from '@/lib/sync/roomView';
 
-/** Only the head of the queue has been sent, so a count behind it can still be changed. */
 const isCompletionUnsent = (view: RoomView): boolean =>
-  view.room.status === 'completed' &&
-  view.pendingWriteCount > 1 &&
-  (view.waitingCounts[view.memberId] ?? 0) > 0;
+  view.room.status === 'completed' && view.hasUnsentCount;
 
 interface Props {
   counter: Counter;

@@ -3,7 +3,7 @@ import { getProgress, type RoomProgress } from '@/lib/rooms/progress';
 import { findShare } from '@/lib/rooms/zikirShares';
 import { isUnindexedClaim, reapplyWrites } from '@/lib/sync/reapplyWrites';
 import { reuseRecords, reuseValue } from '@/lib/sync/reuseRecords';
-import { getShareOwnerId, type WriteQueue } from '@/lib/sync/writeQueue';
+import { getShareOwnerId, type PendingWrite, type WriteQueue } from '@/lib/sync/writeQueue';
 
 /**
  * What a screen shows: the confirmed state with the pending writes reapplied. `members` is in
@@ -26,6 +26,8 @@ export interface RoomView extends RoomChanges {
   /** "Take a task" claims for which the server has not yet named a task. */
   waitingClaimCount: number;
   pendingWriteCount: number;
+  /** The user's latest count has never been sent, so an undo can still change it. */
+  hasUnsentCount: boolean;
 }
 
 const getWaitingCounts = (
@@ -42,6 +44,12 @@ const getWaitingCounts = (
   }
   return waitingCounts;
 };
+
+const isUnsentCount = (write: PendingWrite | undefined, memberId: string): boolean =>
+  write?.op === 'zikirDelta' &&
+  write.sequence === null &&
+  write.payload.delta > 0 &&
+  getShareOwnerId(write, memberId) === memberId;
 
 export const buildRoomView = (
   confirmed: RoomState,
@@ -70,6 +78,7 @@ export const buildRoomView = (
     waitingCounts: reuseValue(previous?.waitingCounts, getWaitingCounts(confirmed, state, queue)),
     waitingClaimCount: queue.writes.filter(isUnindexedClaim).length,
     pendingWriteCount: queue.writes.length,
+    hasUnsentCount: isUnsentCount(queue.writes[queue.writes.length - 1], memberId),
   });
 };
 
