@@ -5,5 +5,5 @@ licence:
   tr: 'Âyetler ve mealler kendi koşullarına, diğer metinler uygulamanın koşullarına tabidir.'
   en: 'Verses and their translations keep their own terms; the rest is under the same terms as the app.'
 preparation:
-  tr: 'Bir yapay zekâ modeli tarafından hazırlandı; bir âlim tarafından incelenmedi.'
-  en: 'Prepared by an AI model; not reviewed by a scholar.'
+  tr: 'Âyetler ve yayımlanmış mealleri dışındaki metinler bir yapay zekâ modeli tarafından hazırlandı; bir âlim tarafından incelenmedi.'
+  en: 'Apart from verses and their published translations, prepared by an AI model; not reviewed by a scholar.'
