@@ -35,7 +35,7 @@ export const NoTask = ({ view }: Props): ReactElement => {
         <Overline color="accentText">{t('room.share.title')}</Overline>
         <Text variant="heading">{isClaiming ? t('room.share.claiming') : title}</Text>
         {!isClaiming && (
-          <Text variant="subhead" color="textSecondary">
+          <Text variant="footnote" color="textSecondary">
             {isDone ? t('room.completion.accept') : takeHint}
           </Text>
         )}
