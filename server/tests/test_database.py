@@ -118,8 +118,8 @@ def test_statement_counts_do_not_depend_on_size(app, creator, size):
         "join zikir": 9,
         "snapshot": 3,
         "unchanged": 1,
-        "claim": 3,
-        "delta": 3,
+        "claim": 2,
+        "delta": 2,
         "list": 1,
     }
 

@@ -1,4 +1,8 @@
+import time
+from concurrent.futures import ThreadPoolExecutor
+
 import pytest
+from sqlalchemy import create_engine
 
 from tests.support.api import get_refusal, list_values, map_concurrently
 from tests.support.writes import CREATOR_WRITES, MEMBER_WRITES, prepare_write
@@ -93,6 +97,34 @@ def test_simultaneous_copies_of_a_write_apply_once(zikir, member):
 
     assert list_values(results, "appliedDelta") == [10] * 10
     assert list_values(member.fetch(zikir)["shares"], "count") == [0, 10]
+
+
+def wait_until_blocked(database):
+    query = (
+        "SELECT count(*) FROM pg_stat_activity"
+        " WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    )
+    deadline = time.monotonic() + 10
+    while database.exec_driver_sql(query).scalar() == 0:
+        assert time.monotonic() < deadline
+        time.sleep(0.01)
+
+
+def test_write_that_waited_behind_its_removal_is_refused(database, database_url, hatim, member):
+    parameters = {"room": hatim["id"]}
+    engine = create_engine(database_url)
+    with ThreadPoolExecutor() as executor, engine.begin() as removal:
+        removal.exec_driver_sql("SELECT FROM room WHERE id = %(room)s FOR UPDATE", parameters)
+        claim = executor.submit(member.send_write, hatim, "tasks/claim")
+        wait_until_blocked(database)
+        # This would deadlock if the claim had locked its member before the room.
+        removal.exec_driver_sql(
+            "UPDATE member SET state = 'removed' WHERE room_id = %(room)s AND nickname = 'Mehmet'",
+            parameters,
+        )
+    engine.dispose()
+
+    assert get_refusal(claim.result()) == (403, "member_removed")
 
 
 def test_write_to_an_unknown_room_is_not_found(member):

@@ -7,7 +7,7 @@ from typing import Any, Concatenate, ParamSpec
 from uuid import UUID
 from weakref import WeakValueDictionary
 
-from sqlalchemy import Connection, CursorResult, Executable, update
+from sqlalchemy import Connection, CursorResult, Executable, select, update
 
 from halka.database import begin_transaction
 from halka.errors import ApiError, ErrorCode
@@ -15,7 +15,7 @@ from halka.realtime.events import RoomEvent, publish_changes
 from halka.records import Room, RoomChanges, RoomState, RoomStatus
 from halka.rooms.queries import (
     IS_ACTIVE,
-    IS_CALLER,
+    PARTICIPANT_HASH,
     ROOM_COLUMNS,
     ROOM_ID,
     SEQUENCE,
@@ -37,14 +37,26 @@ INCREMENT_REVISION = (
     .values(revision=room.c.revision + 1, updated_at=CURRENT_TIME)
     .returning(*ROOM_COLUMNS)
 )
-# A statement of its own: only statements that start after the lock see the previous writer's rows.
 LOCK_ROOM = INCREMENT_REVISION.where(room.c.id == ROOM_ID)
-ADVANCE_SEQUENCE = (
+
+# A statement that waited for the lock does not see the previous writer's rows, so a write reads
+# nothing until this one has returned. The sequence can be stored in it, because an UPDATE checks
+# its conditions again on the row's latest version. That saves a round trip under the lock.
+LOCKED_ROOM = LOCK_ROOM.cte("locked_room")
+ADVANCED_CALLER = (
     update(member)
-    .where(IS_CALLER, IS_ACTIVE, member.c.last_sequence < SEQUENCE)
+    .where(
+        # Reading the id from the CTE locks the room before the member, as every other write does.
+        member.c.room_id == select(LOCKED_ROOM.c.id).scalar_subquery(),
+        member.c.participant_hash == PARTICIPANT_HASH,
+        IS_ACTIVE,
+        member.c.last_sequence < SEQUENCE,
+    )
     .values(last_sequence=SEQUENCE)
     .returning(member.c.id)
+    .cte("advanced_caller")
 )
+BEGIN_WRITE = select(LOCKED_ROOM, select(ADVANCED_CALLER.c.id).scalar_subquery())
 
 
 @dataclass(slots=True)
@@ -104,19 +116,18 @@ def require_creator(current_room: Room, member_id: UUID) -> None:
 
 def begin_write(connection: Connection, request: WriteRequest) -> Write | None:
     """Lock the room and store the sequence. Return None for a duplicate sequence."""
-    locked_room = lock_room(connection, request.room_id)
-    caller_id = connection.scalar(
-        ADVANCE_SEQUENCE,
-        {
-            "room": request.room_id,
-            "participant": request.participant_hash,
-            "sequence": request.sequence,
-        },
-    )
-    if caller_id is None:
-        # Raises if the cause is the membership and not the sequence.
+    parameters = {
+        "room": request.room_id,
+        "participant": request.participant_hash,
+        "sequence": request.sequence,
+    }
+    row = connection.execute(BEGIN_WRITE, parameters).first()
+    if row is None or row[-1] is None:
+        # Raises if the cause is the room or the membership, and not the sequence.
         get_room_and_active_caller(connection, request.room_id, request.participant_hash)
         return None
+    *room_values, caller_id = row
+    locked_room = Room(*room_values)
     require_open(locked_room)
     return Write(connection, locked_room, caller_id, request.sequence)
 
