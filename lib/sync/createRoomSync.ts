@@ -90,7 +90,6 @@ export const createRoomSync = (options: RoomSyncOptions): RoomSync => {
     persistence,
     registry,
     store,
-    emitNotice,
     onLoaded: reconciler.request,
   });
 

@@ -1,5 +1,4 @@
 import type { Identity } from '@/lib/identity/identity';
-import type { NoticeListener } from '@/lib/sync/notices';
 import { createRetryingTask, type RetryingTask } from '@/lib/sync/retryingTask';
 import type { RoomPersistence } from '@/lib/sync/roomPersistence';
 import type { SessionRegistry } from '@/lib/sync/sessionRegistry';
@@ -10,13 +9,12 @@ interface Options {
   persistence: RoomPersistence;
   registry: SessionRegistry;
   store: SyncStore;
-  emitNotice: NoticeListener;
   onLoaded: () => void;
 }
 
 /** A task that opens the stored rooms once, retrying while the device cannot read them. */
 export const createRoomLoader = (options: Options): RetryingTask => {
-  const { identity, persistence, registry, store, emitNotice, onLoaded } = options;
+  const { identity, persistence, registry, store, onLoaded } = options;
 
   const loadRooms = async (): Promise<void> => {
     const [hasIdentity, rooms] = await Promise.all([
@@ -29,12 +27,10 @@ export const createRoomLoader = (options: Options): RetryingTask => {
   };
 
   return createRetryingTask(async () => {
-    const { loadStatus } = store.getState();
-    if (loadStatus === 'loaded') return;
+    if (store.getState().loadStatus === 'loaded') return;
     try {
       await loadRooms();
     } catch (error) {
-      if (loadStatus === 'loading') emitNotice({ kind: 'storageFailed' });
       store.setState({ loadStatus: 'failed' });
       throw error;
     }
