@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { ScreenFocusProvider } from '@/components/navigation/ScreenFocusProvider';
 import { useStackOptions } from '@/components/navigation/useStackOptions';
 
 export const unstable_settings = {
@@ -12,6 +13,11 @@ export const unstable_settings = {
 };
 
 /** Each tab gets its own copy of this stack, and of the screens in this directory. */
-const TabStackLayout = (): ReactElement => <Stack screenOptions={useStackOptions()} />;
+const TabStackLayout = (): ReactElement => (
+  <Stack
+    screenOptions={useStackOptions()}
+    screenLayout={({ children }) => <ScreenFocusProvider>{children}</ScreenFocusProvider>}
+  />
+);
 
 export default TabStackLayout;
