@@ -1,5 +1,5 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
-import { memo, useMemo, type ReactElement } from 'react';
+import { BottomSheetFlatList, type BottomSheetFlatListMethods } from '@gorhom/bottom-sheet';
+import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ListRenderItem } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,6 +31,9 @@ export const CityResults = memo(function CityResults({
   const language = useLanguage();
   const insets = useSafeAreaInsets();
   const cities = useMemo(() => searchCities(pack, query), [pack, query]);
+  const listRef = useRef<BottomSheetFlatListMethods>(null);
+
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
   const renderCity: ListRenderItem<City> = ({ item: city, index }) => (
     <RowGroupItem isFirst={index === 0} isLast={index === cities.length - 1}>
@@ -51,12 +54,11 @@ export const CityResults = memo(function CityResults({
 
   return (
     <BottomSheetFlatList
-      // A new query starts at the top of its results.
-      key={query}
+      ref={listRef}
       data={cities}
       keyExtractor={(city: City) => city.id}
       renderItem={renderCity}
-      windowSize={5}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
       ListEmptyComponent={
