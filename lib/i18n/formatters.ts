@@ -13,7 +13,7 @@ const DATE_PATTERNS = {
   weekday: { en: 'EEEE', tr: 'EEEE' },
   shortWeekday: { en: 'EEE', tr: 'EEE' },
   weekdayDayMonth: { en: 'EEEE, d MMMM', tr: 'd MMMM EEEE' },
-  shortWeekdayDayMonth: { en: 'EEE d MMM', tr: 'd MMM EEE' },
+  shortWeekdayDayMonth: { en: 'EEE d MMM', tr: 'd MMM EEEE' },
 };
 
 export interface Formatters {
