@@ -7,8 +7,6 @@ import { createFakeNetwork } from '@/test/fakeServer/fakeNetwork';
 import { createFakeServer } from '@/test/fakeServer/fakeServer';
 import { createTestDevice } from '@/test/fakeServer/testDevice';
 
-export type FakeDevice = ReturnType<typeof createFakeDevice>;
-
 /** A phone that runs the real sync code against `server`, with its own network switches. */
 export const createFakeDevice = (server = createFakeServer()) => {
   const network = createFakeNetwork();

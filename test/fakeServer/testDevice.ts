@@ -5,8 +5,6 @@ import type { RoomSync } from '@/lib/sync/roomSync';
 import { createFakeKeyValueStorage } from '@/test/fakes/keyValueStorage';
 import { createFakeSecureStorage } from '@/test/fakes/secureStorage';
 
-export type TestDevice = ReturnType<typeof createTestDevice>;
-
 const runningSyncs = new Set<RoomSync>();
 
 /** Ends the timers and sockets of every device. Call it after each test. */
