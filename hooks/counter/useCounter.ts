@@ -7,7 +7,7 @@ import type { ZikirShare } from '@/lib/api/types';
 import { getLastStep } from '@/lib/counter/counterSession';
 import { completesRound, getRounds, type CounterProgress } from '@/lib/counter/rounds';
 import type { DateKey } from '@/lib/dates/dateKey';
-import { clampDelta } from '@/lib/rooms/zikirShares';
+import { wouldReachTarget } from '@/lib/rooms/progress';
 import type { RoomView } from '@/lib/sync/roomView';
 import {
   addToSession,
@@ -74,7 +74,7 @@ export const useCounterActions = (counter: Counter): CounterActions => {
   const wouldCompleteRoom = (amount: number): boolean => {
     const view = readRoomView();
     if (!view?.myShare) return false;
-    return view.progress.doneCount + clampDelta(view.myShare, amount) >= view.progress.target;
+    return wouldReachTarget(view.progress, view.myShare, amount);
   };
 
   const addAmount = (amount: number): void => {

@@ -12,7 +12,8 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/contexts/ServicesContext';
 import type { Member } from '@/lib/api/types';
-import { clampDelta, findShare } from '@/lib/rooms/zikirShares';
+import { wouldReachTarget } from '@/lib/rooms/progress';
+import { findShare } from '@/lib/rooms/zikirShares';
 import { canWrite } from '@/lib/roomStatus/roomTasks';
 
 interface Props extends RoomSheetProps {
@@ -38,7 +39,7 @@ export const MemberSheet = ({ view, isOpen, sheets, member }: Props): ReactEleme
     .join(' · ');
 
   const addCount = (amount: number): boolean => {
-    const isLastCount = share && progress.doneCount + clampDelta(share, amount) >= progress.target;
+    const isLastCount = share && wouldReachTarget(progress, share, amount);
     if (!isLastCount) return roomSync.countZikir(room.id, amount, memberId);
     setUnconfirmedAmount(amount);
     return false;
