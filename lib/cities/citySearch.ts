@@ -1,5 +1,5 @@
 import type { CitiesPack, City } from '@/lib/content/types';
-import { foldForSearch } from '@/lib/text/foldForSearch';
+import { foldForSearch, foldName, removeSpaces } from '@/lib/text/foldForSearch';
 
 const MAX_RESULT_COUNT = 100;
 const UMLAUT_SPELLINGS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue' };
@@ -13,10 +13,6 @@ interface IndexEntry {
 }
 
 const indexes = new WeakMap<CitiesPack, IndexEntry[]>();
-
-const removeSpaces = (text: string): string => text.replace(/ /g, '');
-
-const foldName = (name: string): string => removeSpaces(foldForSearch(name));
 
 const listNames = ({ name, turkishName, aliases = [], country }: City): string[] => {
   const names = [name, ...(turkishName ? [turkishName] : []), ...aliases];

@@ -1,6 +1,6 @@
 import type { Dua } from '@/lib/content/types';
 import type { Language } from '@/lib/i18n/language';
-import { foldForSearch } from '@/lib/text/foldForSearch';
+import { foldForSearch, removeSpaces } from '@/lib/text/foldForSearch';
 
 const ARABIC_MARKS = /[\u0610-\u061A\u0640\u064B-\u065F\u0670\u06D6-\u06ED]/g;
 const ALIF_WASLA = /\u0671/g;
@@ -9,7 +9,7 @@ const foldText = (text: string): string =>
   foldForSearch(text).replace(ARABIC_MARKS, '').replace(ALIF_WASLA, '\u0627');
 
 /** Without spaces, because people split transliterated words differently: "la havle", "lahavle". */
-const foldName = (text: string): string => foldText(text).replace(/ /g, '');
+const foldName = (text: string): string => removeSpaces(foldText(text));
 
 /** Shorter sequences of consonants match too many titles. */
 const MIN_CONSONANT_COUNT = 4;

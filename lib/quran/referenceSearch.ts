@@ -1,5 +1,5 @@
 import type { QuranIndexPack, Surah, VersePosition } from '@/lib/content/types';
-import { foldForSearch } from '@/lib/text/foldForSearch';
+import { foldForSearch, foldName } from '@/lib/text/foldForSearch';
 
 export type ReferenceMatch =
   | { type: 'surah'; surah: Surah }
@@ -22,8 +22,6 @@ const NAMED_VERSES = [
   { names: ['huvallahullezi'], surah: 59, verse: 22 },
 ];
 const MIN_VERSE_NAME_LENGTH = 5;
-
-const foldName = (name: string): string => foldForSearch(name).replace(/ /g, '');
 
 const listNames = ({ number, name, arabicName }: Surah): string[] => [
   ...[name.tr, name.en, name.en.replace(ARABIC_ARTICLE, ''), arabicName].map(foldName),

@@ -13,3 +13,8 @@ export const foldForSearch = (text: string): string =>
     .replace(/[ıßøæđł]/g, (letter) => BASE_LETTERS[letter] ?? letter)
     .replace(SEPARATORS, ' ')
     .trim();
+
+export const removeSpaces = (text: string): string => text.replace(/ /g, '');
+
+/** Also drops spaces, since people type one name with and without them: "Al i Imran", "aliimran". */
+export const foldName = (name: string): string => removeSpaces(foldForSearch(name));
